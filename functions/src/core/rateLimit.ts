@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import {instantSchema} from '../../../src/entities/fields';
+import {defineCollection} from './collection';
+import type {Transaction} from './Transaction';
+
+/** `rateLimits/{key}`: the instants of the recent uses of one limit. */
+export const getRateLimits = defineCollection('rateLimits', z.object({id: z.string(), usedAt: z.array(instantSchema)}));
+
+export interface RateLimit {
+    key: string;
+    maxCount: number;
+    windowMs: number;
+}
+
+/** Records one use of a sliding-window limit. If the limit is reached, records nothing and returns when to retry. */
+export async function consumeRateLimit(
+    transaction: Transaction,
+    {key, maxCount, windowMs}: RateLimit,
+): Promise<{retryAt: number} | null> {
+    const reference = getRateLimits(transaction).doc(key);
+    const usedAt = ((await transaction.get(reference))?.usedAt ?? []).filter(
+        instant => instant + windowMs > transaction.now,
+    );
+    if (usedAt.length >= maxCount) {
+        return {retryAt: Math.min(...usedAt) + windowMs};
+    }
+    transaction.set(reference, {id: key, usedAt: [...usedAt, transaction.now]});
+    return null;
+}
+
+/** Takes back the use of `key` that was recorded at `consumedAt`. */
+export async function releaseRateLimit(transaction: Transaction, key: string, consumedAt: number): Promise<void> {
+    const reference = getRateLimits(transaction).doc(key);
+    const usedAt = (await transaction.get(reference))?.usedAt ?? [];
+    const releasedIndex = usedAt.indexOf(consumedAt);
+    transaction.set(reference, {id: key, usedAt: usedAt.filter((_, index) => index !== releasedIndex)});
+}

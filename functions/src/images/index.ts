@@ -1,0 +1,44 @@
+import {z} from 'zod';
+import {AppError} from '../../../src/entities/errors';
+import {idSchema} from '../../../src/entities/fields';
+import {isPublicImagePurpose} from '../../../src/entities/image';
+import {DAY_MS} from '../../../src/entities/time';
+import {getDocument} from '../core/collection';
+import type {CallableHandler, Feature, HttpHandler} from '../core/feature';
+import {consumeRateLimit} from '../core/rateLimit';
+import {runTransaction} from '../core/runTransaction';
+import {getImages, storeImage} from './imageStore';
+
+const DAILY_UPLOAD_LIMIT = 60;
+
+const imagePathSchema = z.tuple([idSchema, z.enum(['full', 'thumbnail'])]);
+
+const uploadImage: CallableHandler<'uploadImage'> = async (context, {imageId, purpose, base64}) => {
+    const ownerId = context.user.id;
+    const refusal = await runTransaction(context, ownerId, transaction =>
+        consumeRateLimit(transaction, {key: `images-${ownerId}`, maxCount: DAILY_UPLOAD_LIMIT, windowMs: DAY_MS}),
+    );
+    if (refusal) {
+        throw new AppError('rate-limited', `userId=${ownerId} exceeded ${DAILY_UPLOAD_LIMIT} uploads a day`, refusal);
+    }
+    await storeImage(context, {id: imageId, ownerId, purpose}, Buffer.from(base64, 'base64'));
+    return {imageId};
+};
+
+/** Serves `/<imageId>/<size>`. ID and certificate images get the same answer as a missing image. */
+const serveImage: HttpHandler = async (context, request, response) => {
+    const {data: path} = imagePathSchema.safeParse(request.path.split('/').slice(-2));
+    const image = path && (await getDocument(getImages(context).doc(path[0])));
+    if (!path || !image || !isPublicImagePurpose(image.purpose)) {
+        response.sendStatus(404);
+        return;
+    }
+    response.set({'cache-control': 'public, max-age=31536000, immutable', 'access-control-allow-origin': '*'});
+    response.type('jpeg').send(image[path[1]]);
+};
+
+export const imagesFeature: Feature = {
+    callables: {uploadImage},
+    callableOptions: {uploadImage: {memory: '1GiB', concurrency: 4}},
+    httpHandlers: {image: serveImage},
+};

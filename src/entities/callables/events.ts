@@ -1,0 +1,3 @@
+import {defineCallables} from './defineCallable';
+
+export const eventsCallables = defineCallables({});

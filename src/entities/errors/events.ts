@@ -1,0 +1,3 @@
+import {defineErrors} from './defineErrors';
+
+export const eventsErrors = defineErrors({});

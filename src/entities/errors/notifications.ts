@@ -1,0 +1,3 @@
+import {defineErrors} from './defineErrors';
+
+export const notificationsErrors = defineErrors({});

@@ -1,0 +1,56 @@
+import {z} from 'zod';
+import {idSchema, instantSchema} from './fields';
+import {linkPathSchema} from './link';
+
+export const NOTIFICATION_TOPICS = [
+    'tickets',
+    'reminders',
+    'chefUpdates',
+    'bookings',
+    'messages',
+    'mealPrep',
+    'newDinners',
+    'account',
+] as const;
+export const notificationTopicSchema = z.enum(NOTIFICATION_TOPICS);
+export type NotificationTopic = z.infer<typeof notificationTopicSchema>;
+
+export const calendarEntrySchema = z.object({
+    uid: z.string(),
+    title: z.string(),
+    startsAt: instantSchema,
+    endsAt: instantSchema,
+    location: z.string(),
+    notes: z.string(),
+});
+export type CalendarEntry = z.infer<typeof calendarEntrySchema>;
+
+/** The content that the inbox, an email and an SMS are all rendered from. */
+export const messageContentSchema = z.object({
+    title: z.string(),
+    body: z.string(),
+    route: linkPathSchema.nullable(),
+    actionLabel: z.string().default('Open in Tableleaf'),
+    details: z.array(z.object({label: z.string(), value: z.string()})).default([]),
+    calendarEntry: calendarEntrySchema.nullable().default(null),
+});
+export type MessageContent = z.infer<typeof messageContentSchema>;
+
+/** `notifications/{id}` */
+export const notificationSchema = messageContentSchema.extend({
+    id: idSchema,
+    userId: idSchema,
+    topic: notificationTopicSchema,
+    createdAt: instantSchema,
+    isRead: z.boolean(),
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+/** `outgoingEmails/{id}`: an email to an address that may have no account, such as an invitation. */
+export const outgoingEmailSchema = messageContentSchema.extend({
+    id: idSchema,
+    to: z.string(),
+    senderId: idSchema,
+    createdAt: instantSchema,
+});
+export type OutgoingEmail = z.infer<typeof outgoingEmailSchema>;
