@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {Button} from './Button';
+import {Notice} from './Notice';
+import {Sheet, type SheetProps} from './Sheet';
+import {Text} from './Text';
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+    message?: string;
+    /** Names the result: "Refund $170.00". */
+    confirmLabel: string;
+    cancelLabel?: string;
+    isDestructive?: boolean;
+    isDisabled?: boolean;
+    /** The action that `onConfirm` runs; the sheet shows its progress and its error. */
+    action?: {isPending: boolean; errorMessage: string | null};
+    onConfirm(): unknown;
+}
+
+/** Asks before money moves or data is deleted. Put the exact amounts or counts in `children`. */
+export function ConfirmSheet({
+    message,
+    confirmLabel,
+    cancelLabel = 'Not now',
+    isDestructive,
+    isDisabled,
+    action,
+    onConfirm,
+    children,
+    ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+    const footer = (
+        <>
+            <Notice tone="error" message={action?.errorMessage} />
+            <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                isLoading={action?.isPending}
+                isDisabled={isDisabled}
+                onPress={onConfirm}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+        </>
+    );
+    return (
+        <Sheet {...sheetProps} footer={footer}>
+            {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
+            {children}
+        </Sheet>
+    );
+}

@@ -1,0 +1,5 @@
+export interface CrashReporter {
+    start(): void;
+    setUserId(userId: string | null): void;
+    captureError(error: unknown): void;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD: the owner replaces this file.
+export function InboxScreen(): null {
+    return null;
+}
