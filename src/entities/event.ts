@@ -35,6 +35,8 @@ export const eventSchema = z.object({
     pricePerSeatCents: centsSchema,
     capacity: z.number().int(),
     seatsSold: z.number().int(),
+    /** The sum of the paid tickets, each at its purchase price. */
+    ticketSalesCents: centsSchema.default(0),
     /** Seats kept off sale for a host's party and open invitations. */
     seatsReserved: z.number().int(),
     holds: z.record(z.string(), holdSchema),

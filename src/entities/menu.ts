@@ -67,3 +67,13 @@ export function findAllergenConflicts(menu: MenuContent, allergens: Allergen[]):
         .map(dish => ({dish, allergens: dish.allergens.filter(allergen => allergens.includes(allergen))}))
         .filter(conflict => conflict.allergens.length > 0);
 }
+
+/** Returns the copy of `menu` that an event or a proposal holds. */
+export function toMenuContent({title, diningStyles, baseServings, courses}: MenuContent): MenuContent {
+    return {title, diningStyles, baseServings, courses};
+}
+
+/** Returns whether guests can be shown `menu`. Only a draft in the library may be incomplete. */
+export function isMenuComplete(menu: MenuContent): boolean {
+    return menu.diningStyles.length > 0 && getDishes(menu).length > 0;
+}

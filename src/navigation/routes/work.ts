@@ -1,3 +1,4 @@
+import type {Menu} from '../../entities/menu';
 import {defineScreen} from '../defineScreen';
 
 export const workRoutes = {
@@ -6,7 +7,7 @@ export const workRoutes = {
         load: () => require('../../screens/Work/MenuLibraryScreen').MenuLibraryScreen,
         title: 'Menus',
     }),
-    'Work/MenuBuilder': defineScreen<{menuId?: string; onSaved?(menuId: string): void}>({
+    'Work/MenuBuilder': defineScreen<{menuId?: string; onSaved?(menu: Menu): void; requiresPublishing?: boolean}>({
         load: () => require('../../screens/Work/MenuBuilderScreen').MenuBuilderScreen,
         title: 'MenuBuilder',
     }),
