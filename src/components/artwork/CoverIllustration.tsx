@@ -1,12 +1,37 @@
+import {Image} from 'expo-image';
 import type {ReactElement} from 'react';
-import Svg, {Circle, Rect} from 'react-native-svg';
+import {StyleSheet, type ImageRequireSource} from 'react-native';
 import type {CoverCloth, CoverDish} from '../../entities/cover';
 
-export function CoverIllustration(_props: {dish: CoverDish; cloth: CoverCloth}): ReactElement {
+/** Rendered from `src/utils/artwork` by `npm run artwork`; two images scroll faster than hundreds of SVG views. */
+const LAYERS: Record<CoverCloth | CoverDish, ImageRequireSource> = {
+    curry: require('../../../assets/covers/curry.webp'),
+    dumplings: require('../../../assets/covers/dumplings.webp'),
+    forest: require('../../../assets/covers/forest.webp'),
+    mussels: require('../../../assets/covers/mussels.webp'),
+    mustard: require('../../../assets/covers/mustard.webp'),
+    navy: require('../../../assets/covers/navy.webp'),
+    oysters: require('../../../assets/covers/oysters.webp'),
+    paella: require('../../../assets/covers/paella.webp'),
+    pasta: require('../../../assets/covers/pasta.webp'),
+    pizza: require('../../../assets/covers/pizza.webp'),
+    plum: require('../../../assets/covers/plum.webp'),
+    ramen: require('../../../assets/covers/ramen.webp'),
+    roast: require('../../../assets/covers/roast.webp'),
+    salad: require('../../../assets/covers/salad.webp'),
+    steak: require('../../../assets/covers/steak.webp'),
+    tacos: require('../../../assets/covers/tacos.webp'),
+    tart: require('../../../assets/covers/tart.webp'),
+    terracotta: require('../../../assets/covers/terracotta.webp'),
+    wine: require('../../../assets/covers/wine.webp'),
+};
+
+/** An overhead place setting that fills its parent. */
+export function CoverIllustration({dish, cloth}: {dish: CoverDish; cloth: CoverCloth}): ReactElement {
     return (
-        <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">
-            <Rect width={360} height={240} fill="#1D4D3A" />
-            <Circle cx={180} cy={120} r={90} fill="#FBF8EF" />
-        </Svg>
+        <>
+            <Image source={LAYERS[cloth]} recyclingKey={cloth} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+            <Image source={LAYERS[dish]} recyclingKey={dish} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        </>
     );
 }
