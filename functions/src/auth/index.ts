@@ -1,5 +1,8 @@
 import type {Feature} from '../core/feature';
+import {changeIdentifier} from './changeIdentifier';
+import {requestCode} from './requestCode';
+import {verifyCode} from './verifyCode';
 
 export const authFeature: Feature = {
-    callables: {syncClock: async () => ({})},
+    callables: {requestCode, verifyCode, changeIdentifier, syncClock: async () => ({})},
 };

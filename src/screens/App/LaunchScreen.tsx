@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {Image, StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {Column} from '../../components/Stack';
-import {Text} from '../../components/Text';
 import {useAction} from '../../hooks/useAction';
 import {useClient} from '../../hooks/useClient';
 import {useSession} from '../../hooks/useSession';
@@ -32,12 +31,14 @@ export function LaunchScreen(): ReactElement {
         );
     }
     return (
-        <Column fill align="center" justify="center" gap={12} style={styles.screen}>
-            <Text variant="display" style={styles.name}>
-                Tableleaf
-            </Text>
+        <Column fill align="center" justify="center" style={styles.screen}>
+            <Image
+                source={require('../../../assets/brand/launch-logo.png')}
+                aria-label="Tableleaf"
+                style={styles.logo}
+            />
         </Column>
     );
 }
 
-const styles = StyleSheet.create({screen: {backgroundColor: BRAND_COLORS.green}, name: {color: BRAND_COLORS.cream}});
+const styles = StyleSheet.create({screen: {backgroundColor: BRAND_COLORS.green}, logo: {width: 128, height: 128}});
