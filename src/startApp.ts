@@ -3,6 +3,7 @@ import {createRouter, type Router} from './navigation/router';
 import type {Platform} from './platform/Platform';
 import {createClient, type Client} from './services/client';
 import {watchConnectivity} from './services/connectivity';
+import {watchNotifications} from './services/notifications/watchNotifications';
 import {watchSession} from './services/session';
 
 export interface RunningApp {
@@ -19,9 +20,9 @@ export function startApp(platform: Platform): RunningApp {
     const subscriptions = [
         router.start(),
         watchConnectivity(client),
+        watchNotifications(client, router.openLink),
         watchSession(client),
         platform.links.onOpen(router.openLink),
-        platform.push.onOpen(({route}) => route && router.openLink(route)),
     ];
     return {client, router, stop: () => subscriptions.forEach(unsubscribe => unsubscribe())};
 }

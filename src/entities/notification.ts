@@ -54,3 +54,12 @@ export const outgoingEmailSchema = messageContentSchema.extend({
     createdAt: instantSchema,
 });
 export type OutgoingEmail = z.infer<typeof outgoingEmailSchema>;
+
+/** The topics that a member can turn off. Notices about the account always arrive. */
+export type MutableTopic = Exclude<NotificationTopic, 'account'>;
+
+export const SMS_TOPICS: readonly NotificationTopic[] = ['tickets', 'reminders', 'chefUpdates'];
+
+export function isTopicMuted(topic: NotificationTopic, mutedTopics: NotificationTopic[]): boolean {
+    return topic !== 'account' && mutedTopics.includes(topic);
+}

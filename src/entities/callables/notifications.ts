@@ -1,3 +1,6 @@
+import {emptySchema} from '../fields';
 import {defineCallables} from './defineCallable';
 
-export const notificationsCallables = defineCallables({});
+export const notificationsCallables = defineCallables({
+    markAllNotificationsRead: {access: 'applicant', input: emptySchema, output: emptySchema},
+});

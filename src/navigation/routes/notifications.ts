@@ -7,6 +7,6 @@ export const notificationsRoutes = {
     }),
     'Notifications/Settings': defineScreen({
         load: () => require('../../screens/Notifications/NotificationSettingsScreen').NotificationSettingsScreen,
-        title: 'Settings',
+        title: 'Notifications',
     }),
 };
