@@ -1,4 +1,65 @@
-// SCAFFOLD: the owner replaces this file.
-export function ThreadPreviewCard(_props: {kind: 'proposal' | 'subscription'; id: string; otherName: string}): null {
-    return null;
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Message, ThreadKey} from '../entities/thread';
+import {useNavigation} from '../hooks/useNavigation';
+import {useQuery} from '../hooks/useQuery';
+import {useUser} from '../hooks/useSession';
+import {createThreadStateQuery} from '../services/threadQueries';
+import {formatCount} from '../utils/formatText';
+import {Avatar} from './Avatar';
+import {Card} from './Card';
+import {Icon} from './Icon';
+import {Column, Row} from './Stack';
+import {Badge} from './Tag';
+import {Text} from './Text';
+
+interface ThreadPreviewCardProps extends ThreadKey {
+    otherName: string;
+    otherPhotoId?: string | null;
+}
+
+function formatPreview(message: Message | null | undefined, userId: string): string {
+    if (!message) {
+        return 'Send a message';
+    }
+    if (message.isRemoved) {
+        return 'Message removed';
+    }
+    return message.senderId === userId ? `You: ${message.body}` : `“${message.body}”`;
+}
+
+/** The last message and the unread count of a thread. Pressing it opens the thread. */
+export function ThreadPreviewCard({kind, id, otherName, otherPhotoId}: ThreadPreviewCardProps): ReactElement {
+    const navigation = useNavigation();
+    const userId = useUser().id;
+    const state = useQuery(createThreadStateQuery({kind, id}, userId), {isOptional: true}).data;
+    const unreadCount = state?.unreadCount ?? 0;
+
+    function openThread(): void {
+        if (kind === 'proposal') {
+            navigation.open('Threads/Proposal', {proposalId: id});
+        } else {
+            navigation.open('Threads/Subscription', {subscriptionId: id});
+        }
+    }
+    return (
+        <Card onPress={openThread}>
+            <Row gap={12}>
+                <Avatar name={otherName} photoId={otherPhotoId} />
+                <Column fill gap={1}>
+                    <Text variant="label">{otherName}</Text>
+                    <Text variant="secondary" numberOfLines={2}>
+                        {formatPreview(state?.lastMessage, userId)}
+                    </Text>
+                </Column>
+                {unreadCount > 0 ? (
+                    <View accessible role="img" aria-label={formatCount(unreadCount, 'unread message')}>
+                        <Badge count={unreadCount} />
+                    </View>
+                ) : (
+                    <Icon name="message-outline" color="onSurfaceVariant" />
+                )}
+            </Row>
+        </Card>
+    );
 }

@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {stateSchema} from './address';
+import {STATE_NAMES, stateSchema} from './address';
 import {approvedCertificationSchema} from './certification';
 import {coverSchema, deriveCover} from './cover';
-import {idSchema} from './fields';
+import {createOptionalTextSchema, createRequiredTextSchema, idSchema} from './fields';
 import type {User} from './user';
 
 /** `chefs/{userId}`: the kitchen page. */
@@ -38,4 +38,33 @@ export function createKitchenPage(user: User): Chef {
         ratingSum: 0,
         isListed: true,
     };
+}
+
+export const MAX_CHEF_BIO_LENGTH = 600;
+export const MAX_CUISINE_COUNT = 5;
+export const MAX_CUISINE_LENGTH = 30;
+
+/** The part of the kitchen page that the chef edits. */
+export const kitchenDetailsSchema = z.object({
+    cover: coverSchema,
+    bio: createOptionalTextSchema(MAX_CHEF_BIO_LENGTH),
+    cuisines: z
+        .array(createRequiredTextSchema(MAX_CUISINE_LENGTH, 'Name the cuisine.'))
+        .min(1, 'Add at least one cuisine.')
+        .max(MAX_CUISINE_COUNT, `Choose up to ${MAX_CUISINE_COUNT} cuisines.`),
+    town: createRequiredTextSchema(60, 'Enter your city or town.'),
+    state: stateSchema,
+});
+export type KitchenDetails = z.infer<typeof kitchenDetailsSchema>;
+
+export const CHEF_SEARCH_KEYS: (keyof Chef)[] = ['name', 'cuisines', 'town'];
+
+/** "4.9", or null for a chef with no approved review. */
+export function formatAverageRating({ratingSum, reviewCount}: Pick<Chef, 'ratingSum' | 'reviewCount'>): string | null {
+    return reviewCount > 0 ? (ratingSum / reviewCount).toFixed(1) : null;
+}
+
+/** "Providence, RI", or "Rhode Island" for a chef who has not entered a town. */
+export function formatChefArea({town, state}: Pick<Chef, 'town' | 'state'>): string {
+    return town ? `${town}, ${state}` : STATE_NAMES[state];
 }

@@ -1,3 +1,18 @@
-import type {Feature} from '../core/feature';
+import type {ThreadKind} from '../../../src/entities/thread';
+import type {Feature, Trigger} from '../core/feature';
+import {deliverMessage} from './deliverMessage';
 
-export const threadsFeature: Feature = {};
+function createMessageTrigger(kind: ThreadKind): Trigger {
+    return {
+        document: `${kind}s/{parentId}/messages/{id}`,
+        on: 'create',
+        handle: (context, {parentId, id}) => deliverMessage(context, {kind, id: parentId as string}, id),
+    };
+}
+
+export const threadsFeature: Feature = {
+    triggers: {
+        deliverProposalMessage: createMessageTrigger('proposal'),
+        deliverSubscriptionMessage: createMessageTrigger('subscription'),
+    },
+};

@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import {coverSchema} from './cover';
+import {centsSchema, instantSchema} from './fields';
+import {toClubTime} from './time';
+
+export const EARNINGS_CHART_MONTH_COUNT = 6;
+
+/** `YYYY-MM` in Eastern time. */
+export const earningsMonthSchema = z.string().regex(/^2[01]\d\d-(0[1-9]|1[0-2])$/);
+
+export function getEarningsMonth(instant: number): string {
+    return toClubTime(instant).toFormat('yyyy-MM');
+}
+
+export function addMonths(month: string, monthCount: number): string {
+    return toClubTime(month).plus({months: monthCount}).toFormat('yyyy-MM');
+}
+
+const amountsSchema = z.object({grossCents: centsSchema, refundedCents: centsSchema, netCents: centsSchema});
+export type EarningsAmounts = z.infer<typeof amountsSchema>;
+
+/** One month's charges for a dinner or a meal prep plan. */
+const earningsGroupSchema = amountsSchema.extend({
+    id: z.string(),
+    title: z.string(),
+    paymentCount: z.number().int(),
+    /** Null for a meal prep plan. `totalNetCents` includes the dinner's charges in other months. */
+    dinner: z.object({startsAt: instantSchema, cover: coverSchema, totalNetCents: centsSchema}).nullable(),
+});
+export type EarningsGroup = z.infer<typeof earningsGroupSchema>;
+
+/** A charge counts in the month in which it was captured, net of all its refunds. */
+export const earningsStatementSchema = amountsSchema.extend({groups: z.array(earningsGroupSchema)});
+export type EarningsStatement = z.infer<typeof earningsStatementSchema>;
+
+export const monthlyEarningsSchema = z.object({month: earningsMonthSchema, netCents: centsSchema});
+export type MonthlyEarnings = z.infer<typeof monthlyEarningsSchema>;
