@@ -21,6 +21,8 @@ interface TrackedDocument {
 
 type CommitCallback = () => Promise<unknown>;
 
+export type DocumentReader = <T>(reference: DocumentReference<T>) => Promise<DocumentSnapshot<T>>;
+
 /**
  * An optimistic transaction. Reads take no lock and see the transaction's own writes. The commit is one atomic batch
  * that fails if any document that was read has changed since.
@@ -30,16 +32,25 @@ export class Transaction {
     readonly firestore: Firestore;
     readonly now: number;
     readonly commitCallbacks: CommitCallback[] = [];
-    private readonly documents = new Map<string, TrackedDocument>();
+    hasQueried = false;
+    private readonly readDocument: DocumentReader;
+    private readonly documents: Map<string, TrackedDocument>;
 
-    constructor(context: ServerContext) {
+    /** With `previous`, starts from its uncommitted reads and writes, and commits them together with its own. */
+    constructor(
+        context: ServerContext,
+        readDocument: DocumentReader = reference => reference.get(),
+        previous?: Transaction,
+    ) {
+        this.readDocument = readDocument;
+        this.documents = new Map(previous?.documents);
         this.context = context;
         this.firestore = context.firestore;
         this.now = context.clock.now();
     }
 
     async get<T extends Entity>(reference: DocumentReference<T>): Promise<T | null> {
-        const tracked = this.documents.get(reference.path) ?? this.trackSnapshot(await reference.get());
+        const tracked = this.documents.get(reference.path) ?? this.trackSnapshot(await this.readDocument(reference));
         return tracked.entity as T | null;
     }
 
@@ -56,6 +67,7 @@ export class Transaction {
      * to match later is not detected, so first read a parent document that every such change also writes.
      */
     async list<T extends Entity>(query: Query<T>): Promise<T[]> {
+        this.hasQueried = true;
         const {docs} = await query.get();
         return docs.map(snapshot => this.trackSnapshot(snapshot).entity as T | null).filter(entity => entity !== null);
     }
@@ -80,10 +92,9 @@ export class Transaction {
         this.commitCallbacks.push(callback);
     }
 
-    async commit(): Promise<void> {
+    async commit(batch = this.firestore.batch()): Promise<void> {
         const documents = [...this.documents.values()];
         if (documents.some(document => document.isModified)) {
-            const batch = this.firestore.batch();
             documents.forEach(document => addToBatch(batch, document));
             await batch.commit();
         }

@@ -1,74 +1,68 @@
-import {setTimeout as sleep} from 'node:timers/promises';
-import {GrpcStatus} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import pLimit, {type LimitFunction} from 'p-limit';
-import {AppError} from '../../../src/entities/errors';
+import {commitGroup, type GroupMember, type Outcome} from './commitGroup';
 import type {ServerContext} from './context';
-import {Transaction} from './Transaction';
+import type {Transaction} from './Transaction';
 
-const MAX_ATTEMPT_COUNT = 30;
-const BASE_BACKOFF_MS = 10;
-const MAX_BACKOFF_MS = 500;
-const CONFLICT_CODES: unknown[] = [
-    GrpcStatus.FAILED_PRECONDITION,
-    GrpcStatus.ALREADY_EXISTS,
-    GrpcStatus.NOT_FOUND,
-    GrpcStatus.ABORTED,
-];
+/** Bounds the size of one commit. */
+const MAX_GROUP_SIZE = 100;
 
-type Operation<Result> = (transaction: Transaction) => Promise<Result>;
-
-const queues = new Map<string, {limit: LimitFunction; size: number}>();
-
-async function enqueue<Result>(queueKey: string, task: () => Promise<Result>): Promise<Result> {
-    const queue = queues.get(queueKey) ?? {limit: pLimit(1), size: 0};
-    queues.set(queueKey, queue);
-    queue.size += 1;
-    try {
-        return await queue.limit(task);
-    } finally {
-        queue.size -= 1;
-        if (queue.size === 0) {
-            queues.delete(queueKey);
-        }
-    }
+interface QueuedOperation extends GroupMember {
+    settle(outcome: Outcome): void;
 }
 
-async function commitWithRetry<Result>(
-    context: ServerContext,
-    operation: Operation<Result>,
-): Promise<{transaction: Transaction; result: Result}> {
-    for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
-        const transaction = new Transaction(context);
-        const result = await operation(transaction);
-        try {
-            await transaction.commit();
-            return {transaction, result};
-        } catch (error) {
-            if (!CONFLICT_CODES.includes((error as {code?: unknown}).code)) {
-                throw error;
-            }
-            await sleep(Math.random() * Math.min(MAX_BACKOFF_MS, BASE_BACKOFF_MS * 2 ** attempt));
-        }
+const queuesByDatabase = new WeakMap<Firestore, Map<string, QueuedOperation[]>>();
+
+function getNextGroup(queue: QueuedOperation[]): QueuedOperation[] {
+    const candidates = queue.slice(0, MAX_GROUP_SIZE);
+    const endIndex = candidates.findIndex((candidate, index) => index > 0 && candidate.hasQueried);
+    return endIndex === -1 ? candidates : candidates.slice(0, endIndex);
+}
+
+async function drainQueue(queues: Map<string, QueuedOperation[]>, queueKey: string): Promise<void> {
+    const queue = queues.get(queueKey) ?? [];
+    while (queue.length > 0) {
+        const outcomes = await commitGroup(getNextGroup(queue));
+        outcomes.forEach(outcome => queue.shift()?.settle(outcome));
     }
-    throw new AppError('busy', `Transaction conflicted in all attemptCount=${MAX_ATTEMPT_COUNT} attempts`);
+    queues.delete(queueKey);
+}
+
+function enqueue(queueKey: string, member: GroupMember): Promise<Outcome> {
+    const queues = queuesByDatabase.get(member.context.firestore) ?? new Map<string, QueuedOperation[]>();
+    queuesByDatabase.set(member.context.firestore, queues);
+    return new Promise(settle => {
+        const runningQueue = queues.get(queueKey);
+        if (runningQueue) {
+            runningQueue.push({...member, settle});
+        } else {
+            queues.set(queueKey, [{...member, settle}]);
+            void drainQueue(queues, queueKey);
+        }
+    });
 }
 
 /**
- * Runs `operation` and commits its writes, repeating it on a conflict, so it must have no other side effect.
- * Operations with the same `queueKey` (an event, subscription or user id) run in turn within this instance, which
- * avoids most conflicts; correctness never depends on the queue. Transactions must not be nested.
+ * Runs `operation` and commits its writes. It may run more than once, so it must have no other side effect, and it
+ * must read through its transaction only.
+ *
+ * Operations with the same `queueKey` (an event, subscription or user id) take effect in turn within this instance,
+ * and those that wait together share their reads and one commit. That avoids most conflicts; correctness never depends
+ * on the queue. Transactions must not be nested.
  */
 export async function runTransaction<Result>(
     context: ServerContext,
     queueKey: string,
-    operation: Operation<Result>,
+    operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-    const {transaction, result} = await enqueue(queueKey, () => commitWithRetry(context, operation));
+    const outcome = await enqueue(queueKey, {context, operation, hasQueried: false});
+    if ('error' in outcome) {
+        throw outcome.error;
+    }
     await Promise.all(
-        transaction.commitCallbacks.map(callback =>
+        outcome.transaction.commitCallbacks.map(callback =>
             callback().catch(error => logger.error(`afterCommit callback failed for queueKey=${queueKey}`, error)),
         ),
     );
-    return result;
+    return outcome.result as Result;
 }

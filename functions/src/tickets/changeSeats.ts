@@ -2,10 +2,19 @@ import {AppError} from '../../../src/entities/errors';
 import {getAvailableSeatCount, type DinnerEvent} from '../../../src/entities/event';
 import {getEvents} from '../core/collections';
 import type {Transaction} from '../core/Transaction';
+import {getWaitlists} from './collections';
 
 type SeatChanges = Partial<
     Pick<DinnerEvent, 'capacity' | 'seatsSold' | 'seatsReserved' | 'holds' | 'attendeeInitials'>
 >;
+
+async function recordSellOut(transaction: Transaction, eventId: string): Promise<void> {
+    const reference = getWaitlists(transaction).doc(eventId);
+    const waitlist = await transaction.get(reference);
+    if (waitlist && !waitlist.isAwaitingSeats) {
+        transaction.set(reference, {...waitlist, isAwaitingSeats: true});
+    }
+}
 
 /** Applies every change to an event's seats. Drops expired holds and refuses a change that exceeds the capacity. */
 export async function changeSeats(
@@ -29,5 +38,8 @@ export async function changeSeats(
         Object.entries(changed.holds).filter(([, hold]) => hold.expiresAt > transaction.now),
     );
     transaction.set(reference, {...changed, holds});
+    if (remainingSeatCount === 0) {
+        await recordSellOut(transaction, eventId);
+    }
     return {...changed, holds};
 }

@@ -4,6 +4,8 @@ import {getAttendees, getTickets, getUsers} from '../core/collections';
 import type {Transaction} from '../core/Transaction';
 import {addRefund} from '../payments/refunds';
 import {changeSeats} from './changeSeats';
+import {getWaitlistMembers} from './collections';
+import {scheduleNextReminder} from './reminders';
 
 /** Stores `ticket` as paid, sells its seats and lists its buyer as attending. Throws if the seats are not available. */
 export async function issueTicket(transaction: Transaction, ticket: Ticket): Promise<Ticket> {
@@ -23,6 +25,10 @@ export async function issueTicket(transaction: Transaction, ticket: Ticket): Pro
         seatCount: (attendee?.seatCount ?? 0) + ticket.seats,
         joinedAt: attendee?.joinedAt ?? transaction.now,
     });
+    if (!attendee) {
+        scheduleNextReminder(transaction, {id: ticket.eventId, startsAt: ticket.startsAt}, ticket.buyerId);
+        transaction.delete(getWaitlistMembers(transaction, ticket.eventId).doc(ticket.buyerId));
+    }
     const paidTicket: Ticket = {...ticket, status: 'paid'};
     transaction.set(getTickets(transaction).doc(ticket.id), paidTicket);
     return paidTicket;

@@ -11,7 +11,17 @@ export const discoverRoutes = {
     }),
     'Discover/Event': defineScreen<{eventId: string}>({
         load: () => require('../../screens/Discover/EventScreen').EventScreen,
-        title: 'Event',
+        title: null,
+        link: {kind: 'event', getParams: eventId => ({eventId}), isOpenToApplicants: true},
+    }),
+    'Discover/Attendees': defineScreen<{eventId: string}>({
+        load: () => require('../../screens/Discover/AttendeesScreen').AttendeesScreen,
+        title: 'Guests',
+    }),
+    'Discover/Checkout': defineScreen<{eventId: string; isForFriend?: boolean}>({
+        load: () => require('../../screens/Discover/CheckoutScreen').CheckoutScreen,
+        title: 'Checkout',
+        presentation: 'modal',
     }),
     'Discover/Saved': defineScreen({
         load: () => require('../../screens/Discover/SavedScreen').SavedScreen,
@@ -19,6 +29,9 @@ export const discoverRoutes = {
     }),
     'Bookings/Ticket': defineScreen<{ticketId: string; isNew?: boolean}>({
         load: () => require('../../screens/Bookings/TicketScreen').TicketScreen,
-        title: 'Ticket',
+        title: null,
+        presentation: 'modal',
+        hasLightStatusBar: true,
+        link: {kind: 'ticket', getParams: ticketId => ({ticketId})},
     }),
 };
