@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {allergenListSchema, type Allergen} from './allergies';
+import {allergenListSchema, ALLERGENS, type Allergen} from './allergies';
 import {coverSchema} from './cover';
 import {centsSchema, createOptionalTextSchema, createRequiredTextSchema, idSchema, instantSchema} from './fields';
 
@@ -14,6 +14,8 @@ export const DINING_STYLE_LABELS: Record<DiningStyle, string> = {
     cocktail: 'Cocktail',
 };
 
+export const MAX_MENU_TITLE_LENGTH = 80;
+export const MAX_BASE_SERVINGS = 200;
 export const MAX_COURSE_COUNT = 12;
 export const MAX_DISH_COUNT = 10;
 
@@ -34,9 +36,9 @@ export type Course = z.infer<typeof courseSchema>;
 
 /** The part of a menu that guests read. Events and proposals hold their own copy. */
 export const menuContentSchema = z.object({
-    title: createRequiredTextSchema(80, 'Give the menu a title.'),
+    title: createRequiredTextSchema(MAX_MENU_TITLE_LENGTH, 'Give the menu a title.'),
     diningStyles: z.array(diningStyleSchema).max(DINING_STYLES.length),
-    baseServings: z.number().int().min(1).max(200),
+    baseServings: z.number().int().min(1).max(MAX_BASE_SERVINGS),
     courses: z.array(courseSchema).max(MAX_COURSE_COUNT),
 });
 export type MenuContent = z.infer<typeof menuContentSchema>;
@@ -77,3 +79,25 @@ export function toMenuContent({title, diningStyles, baseServings, courses}: Menu
 export function isMenuComplete(menu: MenuContent): boolean {
     return menu.diningStyles.length > 0 && getDishes(menu).length > 0;
 }
+
+export function getMenuAllergens(menu: MenuContent): Allergen[] {
+    const dishes = getDishes(menu);
+    return ALLERGENS.filter(allergen => dishes.some(dish => dish.allergens.includes(allergen)));
+}
+
+/**
+ * Returns the allergens that a guest who read `previous` would not expect in `current`: those added to an existing
+ * dish, and those of a new dish that no previous dish had.
+ */
+export function findAddedAllergens(previous: MenuContent | null, current: MenuContent): Allergen[] {
+    const previousDishes = previous ? getDishes(previous) : [];
+    const previousAllergens = previous ? getMenuAllergens(previous) : [];
+    const added = getDishes(current).flatMap(dish => {
+        const known = previousDishes.find(({id}) => id === dish.id)?.allergens ?? previousAllergens;
+        return dish.allergens.filter(allergen => !known.includes(allergen));
+    });
+    return ALLERGENS.filter(allergen => added.includes(allergen));
+}
+
+/** Menus and dinners share the `recipes` collection, so their ids have different prefixes. */
+export const MENU_ID_PREFIX = 'menu-';

@@ -8,6 +8,8 @@ export const eventsErrors = defineErrors({
     'dinner-closed': 'This dinner has started or was cancelled, so it can’t be changed.',
     'dinner-hosted': 'This dinner was booked by a host. Change or cancel it from the proposal.',
     'dinner-in-past': 'Choose a date and time that’s still ahead.',
+    'dinner-time-nonexistent': 'Clocks skip that hour for daylight saving. Choose another time.',
+    'dinner-too-distant': 'Choose a date within the next year.',
     'dinner-not-draft': 'This dinner is already published. Cancel it instead.',
     'dinner-not-published': 'This dinner isn’t open to guests.',
     'dinner-terms-frozen': 'The date, time and city can’t change once a seat is sold or in someone’s checkout.',
@@ -16,6 +18,7 @@ export const eventsErrors = defineErrors({
         'Leave the street address out. Ticket holders get it from us 72 hours before the dinner.',
     'dinner-refund-changed': 'Ticket sales just changed. Check the new refund total and confirm again.',
     'dinner-has-no-guests': 'Nobody has a ticket yet.',
-    'check-in-closed': 'Check-in is open on the day of the dinner.',
+    'dinner-update-limit': ({maxCount}) => `You can send ${maxCount} updates a day for each dinner. Try again later.`,
+    'check-in-closed': 'Check-in is open from 6 hours before the dinner until the day after.',
     'check-in-ticket-unpaid': 'This ticket was refunded.',
 });
