@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {STATE_NAMES, stateSchema} from './address';
-import {approvedCertificationSchema} from './certification';
+import {approvedCertificationSchema, getValidCertificationTypes, type ApprovedCertification} from './certification';
 import {coverSchema, deriveCover} from './cover';
 import {createOptionalTextSchema, createRequiredTextSchema, idSchema} from './fields';
 import type {User} from './user';
@@ -67,4 +67,15 @@ export function formatAverageRating({ratingSum, reviewCount}: Pick<Chef, 'rating
 /** "Providence, RI", or "Rhode Island" for a chef who has not entered a town. */
 export function formatChefArea({town, state}: Pick<Chef, 'town' | 'state'>): string {
     return town ? `${town}, ${state}` : STATE_NAMES[state];
+}
+
+/** Returns one entry for each valid type. Of a certification and its renewal, that is the one that expires last. */
+export function listValidCertifications(
+    {certifications}: Pick<Chef, 'certifications'>,
+    now: number,
+): ApprovedCertification[] {
+    return getValidCertificationTypes(certifications, now).map(type => {
+        const expiryDates = certifications.filter(entry => entry.type === type).map(entry => entry.expiresOn);
+        return {type, expiresOn: expiryDates.includes(null) ? null : (expiryDates.sort().pop() ?? null)};
+    });
 }

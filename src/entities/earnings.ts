@@ -16,15 +16,21 @@ export function addMonths(month: string, monthCount: number): string {
     return toClubTime(month).plus({months: monthCount}).toFormat('yyyy-MM');
 }
 
+/** The chart pages back from `currentMonth` six months at a time. Returns the last month of the page with `month`. */
+export function getChartLastMonth(month: string, currentMonth: string): string {
+    const monthsAgo = Math.round(toClubTime(currentMonth).diff(toClubTime(month), 'months').months);
+    return addMonths(month, monthsAgo % EARNINGS_CHART_MONTH_COUNT);
+}
+
 const amountsSchema = z.object({grossCents: centsSchema, refundedCents: centsSchema, netCents: centsSchema});
 export type EarningsAmounts = z.infer<typeof amountsSchema>;
 
-/** One month's charges for a dinner or a meal prep plan. */
+/** One month's charges for a dinner, or for all meal prep orders. */
 const earningsGroupSchema = amountsSchema.extend({
     id: z.string(),
     title: z.string(),
     paymentCount: z.number().int(),
-    /** Null for a meal prep plan. `totalNetCents` includes the dinner's charges in other months. */
+    /** Null for meal prep. `totalNetCents` includes the dinner's charges in other months. */
     dinner: z.object({startsAt: instantSchema, cover: coverSchema, totalNetCents: centsSchema}).nullable(),
 });
 export type EarningsGroup = z.infer<typeof earningsGroupSchema>;

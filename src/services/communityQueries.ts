@@ -4,7 +4,7 @@ import {friendInvitationSchema, type FriendInvitation} from '../entities/friendI
 import {reviewSchema, type Review} from '../entities/review';
 import {attendeeSchema, type Attendee} from '../entities/ticket';
 import {defineDocumentQuery} from './query/documentQuery';
-import {defineListQuery} from './query/listQuery';
+import {DEFAULT_PAGE_SIZE, defineListQuery} from './query/listQuery';
 import type {QuerySource} from './query/querySource';
 
 export function createFollowsQuery(): QuerySource<Follow[]> {
@@ -48,7 +48,7 @@ export function createFriendInvitationsQuery(): QuerySource<FriendInvitation[]> 
     });
 }
 
-export function createChefReviewsQuery(chefId: string, pageSize: number): QuerySource<Review[]> {
+export function createChefReviewsQuery(chefId: string, pageSize = DEFAULT_PAGE_SIZE): QuerySource<Review[]> {
     return defineListQuery({
         key: `chefReviews/${chefId}/${pageSize}`,
         schema: reviewSchema,

@@ -42,9 +42,9 @@ function sumAmounts(charges: Payment[]): EarningsAmounts {
     return {grossCents, refundedCents, netCents: grossCents - refundedCents};
 }
 
-/** A dinner is one group. The subscriptions to a meal prep plan form one group, under the plan's title. */
+/** A dinner is one group. All meal prep orders together are another. */
 function getGroupKey(charge: Payment): string {
-    return charge.purpose === 'mealOrder' ? `plan:${charge.description}` : charge.groupId;
+    return charge.purpose === 'mealOrder' ? 'mealPrep' : charge.groupId;
 }
 
 async function createGroup(context: CallerContext, charges: [Payment, ...Payment[]]): Promise<EarningsGroup> {
@@ -53,7 +53,7 @@ async function createGroup(context: CallerContext, charges: [Payment, ...Payment
     return {
         ...sumAmounts(charges),
         id: getGroupKey(charges[0]),
-        title: event?.title ?? description,
+        title: purpose === 'mealOrder' ? 'Meal prep' : (event?.title ?? description),
         paymentCount: charges.length,
         dinner: event && {
             startsAt: event.startsAt,

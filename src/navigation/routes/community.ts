@@ -7,14 +7,15 @@ export const communityRoutes = {
     }),
     'Community/Review': defineScreen<{eventId: string}>({
         load: () => require('../../screens/Community/ReviewScreen').ReviewScreen,
-        title: 'Review',
+        title: 'Your review',
+        link: {kind: 'review', getParams: eventId => ({eventId})},
     }),
     'Community/InviteFriend': defineScreen({
         load: () => require('../../screens/Community/InviteFriendScreen').InviteFriendScreen,
-        title: 'InviteFriend',
+        title: 'Invite a Friend',
     }),
     'Community/Blocked': defineScreen({
         load: () => require('../../screens/Community/BlockedMembersScreen').BlockedMembersScreen,
-        title: 'Blocked',
+        title: 'Blocked members',
     }),
 };
