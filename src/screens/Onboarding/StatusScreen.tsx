@@ -1,7 +1,51 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {InboxButton} from '../../components/InboxButton';
 import {Screen} from '../../components/Screen';
+import {Column} from '../../components/Stack';
 import {TabHeader} from '../../components/TabHeader';
+import {Text} from '../../components/Text';
+import {isActiveMember} from '../../entities/user';
+import {usePlatform} from '../../hooks/useClient';
+import {useContactSupport} from '../../hooks/useContactSupport';
+import {useNavigation} from '../../hooks/useNavigation';
+import {useUser} from '../../hooks/useSession';
+import {AccountHeader} from './AccountHeader';
+import {MembershipScreen} from './MembershipScreen';
+import {StatusHero} from './StatusHero';
 
+function BlockedStatus({status}: {status: 'rejected' | 'suspended'}): ReactElement {
+    const {supportEmail} = usePlatform();
+    const contactSupport = useContactSupport();
+    return (
+        <Screen
+            header={<AccountHeader />}
+            footer={<Button label="Email the club" icon="email-outline" onPress={contactSupport} />}>
+            <Column fill gap={16} justify="center">
+                <StatusHero status={status} />
+                <Text variant="label" color="primary" align="center" selectable>
+                    {supportEmail}
+                </Text>
+            </Column>
+        </Screen>
+    );
+}
+
+/** An applicant's Status tab, and the only screen of a rejected or suspended member. */
 export function StatusScreen(): ReactElement {
-    return <Screen header={<TabHeader title="Status" />} />;
+    const user = useUser();
+    const {showToast} = useNavigation();
+    const isActive = isActiveMember(user);
+
+    // The router replaces this root on activation; the toast explains the change.
+    useEffect(() => {
+        if (isActive) {
+            showToast('You’re in. Welcome to the table!', 'positive');
+        }
+    }, [isActive, showToast]);
+
+    if (user.membership === 'rejected' || user.membership === 'suspended') {
+        return <BlockedStatus status={user.membership} />;
+    }
+    return <MembershipScreen header={<TabHeader title="Your application" actions={<InboxButton />} />} />;
 }
