@@ -29,6 +29,11 @@ export const slotSchema = z
     .regex(SLOT_PATTERN, {error: 'Choose a time.', abort: true})
     .refine(slot => slot.slice(0, 5) < slot.slice(6), 'End the time slot after it starts.');
 
+/** The times at which the Plan Editor starts or ends a slot: every half hour from 05:00 to 23:30. */
+export const SLOT_BOUNDARIES = Array.from({length: 19}, (_, index) => String(index + 5).padStart(2, '0')).flatMap(
+    hour => [`${hour}:00`, `${hour}:30`],
+);
+
 export const deliveryTimeSchema = z.object({deliveryDay: deliveryDaySchema, slot: slotSchema});
 export type DeliveryTime = z.infer<typeof deliveryTimeSchema>;
 

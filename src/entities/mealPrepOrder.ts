@@ -102,6 +102,10 @@ export function isFulfilled({status}: MealPrepOrder): boolean {
     return status === 'complete' || status === 'delivered';
 }
 
+export function canFulfillOrder({status, deliveryDate}: MealPrepOrder, today: string): boolean {
+    return status === 'scheduled' && deliveryDate <= today;
+}
+
 export function isBillable({status}: MealPrepOrder): boolean {
     return BILLABLE_ORDER_STATUSES.includes(status);
 }
@@ -116,6 +120,24 @@ export function isOrderUnlocked(order: MealPrepOrder, now: number): boolean {
 export function canMoveOrder(order: MealPrepOrder, time: DeliveryTime, endsOn: string | null, now: number): boolean {
     const {deliveryDate, skipDeadline} = getOrderTime(order.weekStart, time);
     return isOrderUnlocked(order, now) && now < skipDeadline && (endsOn === null || deliveryDate <= endsOn);
+}
+
+/** Returns the first delivery date at `time` if `orders` moved now, or null if none of them can move. */
+export function getFirstMovedDate(
+    orders: MealPrepOrder[],
+    time: DeliveryTime,
+    endsOn: string | null,
+    now: number,
+): string | null {
+    const order = orders.find(candidate => canMoveOrder(candidate, time, endsOn, now));
+    return order ? getDeliveryDate(order.weekStart, time.deliveryDay) : null;
+}
+
+/** Returns the orders that pausing skips, or that resuming restores. Resuming leaves the guest's own skips alone. */
+export function listPauseOrders(orders: MealPrepOrder[], isPausing: boolean, now: number): MealPrepOrder[] {
+    return orders.filter(
+        order => isOrderUnlocked(order, now) && (isPausing ? order.status === 'scheduled' : order.isSkippedByPause),
+    );
 }
 
 /** Returns what cancelling the unfulfilled ones among `orders` refunds, including charges still at the bank. */

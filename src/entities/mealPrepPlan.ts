@@ -3,7 +3,7 @@ import {stateSchema} from './address';
 import {coverSchema} from './cover';
 import {createOptionalTextSchema, createRequiredTextSchema, idSchema, instantSchema} from './fields';
 import {DELIVERY_DAYS, deliveryDaySchema, slotSchema, type DeliveryTime} from './mealPrepCalendar';
-import {priceCentsSchema} from './money';
+import {dollarTextSchema, priceCentsSchema} from './money';
 
 export const MAX_NOTICE_WEEKS = 8;
 export const MAX_SLOT_COUNT = 8;
@@ -37,6 +37,10 @@ export const planContentSchema = z.object({
     isOpen: z.boolean(),
 });
 export type PlanContent = z.infer<typeof planContentSchema>;
+
+/** The Plan Editor's form, in which the price is typed as text. */
+export const planFormSchema = planContentSchema.extend({weeklyPriceCents: dollarTextSchema.pipe(priceCentsSchema)});
+export type PlanFormValues = z.input<typeof planFormSchema>;
 
 /** `mealPrepPlans/{id}` */
 export const mealPrepPlanSchema = planContentSchema.extend({

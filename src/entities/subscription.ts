@@ -15,6 +15,15 @@ export const RUNNING_STATUSES: SubscriptionStatus[] = ['active', 'paused', 'canc
 /** Running, or waiting for the chef's answer. */
 export const OPEN_STATUSES: SubscriptionStatus[] = ['pending', ...RUNNING_STATUSES];
 
+/** The lists that the chef's dashboard opens. */
+export const SUBSCRIBER_GROUP_STATUSES = {
+    pending: ['pending'],
+    running: RUNNING_STATUSES,
+    declined: ['declined'],
+    ended: ['ended'],
+} satisfies Record<string, SubscriptionStatus[]>;
+export type SubscriberGroup = keyof typeof SUBSCRIBER_GROUP_STATUSES;
+
 /** `subscriptions/{id}`: read by its guest and its chef. The plan's terms are copied as they were agreed. */
 export const subscriptionSchema = deliveryTimeSchema.extend({
     id: idSchema,

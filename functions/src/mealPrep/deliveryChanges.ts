@@ -1,6 +1,6 @@
 import {AppError} from '../../../src/entities/errors';
 import {formatDeliveryTime, isSameDeliveryTime, type DeliveryTime} from '../../../src/entities/mealPrepCalendar';
-import {canMoveOrder, getOrderTime, type MealPrepOrder} from '../../../src/entities/mealPrepOrder';
+import {canMoveOrder, getFirstMovedDate, getOrderTime} from '../../../src/entities/mealPrepOrder';
 import {RUNNING_STATUSES, type Subscription} from '../../../src/entities/subscription';
 import {formatShortDate} from '../../../src/utils/formatDate';
 import {getFirstName} from '../../../src/utils/formatText';
@@ -39,19 +39,18 @@ export const requestDeliveryChange: CallableHandler<'requestDeliveryChange'> = (
         });
     });
 
-/** Moves every order that can move to `time`, and returns the first of them. */
+/** Moves every order that can move to `time`, and returns the first new delivery date. */
 async function moveOrders(
     transaction: Transaction,
     subscription: Subscription,
     time: DeliveryTime,
-): Promise<MealPrepOrder | undefined> {
-    const orders = (await loadUpcomingOrders(transaction, subscription)).filter(order =>
-        canMoveOrder(order, time, subscription.endsOn, transaction.now),
-    );
-    for (const order of orders) {
+): Promise<string | null> {
+    const {endsOn} = subscription;
+    const orders = await loadUpcomingOrders(transaction, subscription);
+    for (const order of orders.filter(candidate => canMoveOrder(candidate, time, endsOn, transaction.now))) {
         await updateOrder(transaction, order, getOrderTime(order.weekStart, time));
     }
-    return orders[0];
+    return getFirstMovedDate(orders, time, endsOn, transaction.now);
 }
 
 export const answerDeliveryChange: CallableHandler<'answerDeliveryChange'> = (
@@ -72,12 +71,12 @@ export const answerDeliveryChange: CallableHandler<'answerDeliveryChange'> = (
             });
             return;
         }
-        const firstOrder = await moveOrders(transaction, subscription, time);
+        const firstDate = await moveOrders(transaction, subscription, time);
         await updateSubscription(transaction, subscriptionId, {...time, changeRequest: null});
         notifyGuest(transaction, subscription, {
             title: `${chefName} approved your new time`,
-            body: firstOrder
-                ? `${formatDeliveryTime(time)}, starting ${formatShortDate(getOrderTime(firstOrder.weekStart, time).deliveryDate)}.`
+            body: firstDate
+                ? `${formatDeliveryTime(time)}, starting ${formatShortDate(firstDate)}.`
                 : 'Your remaining orders are too close to move, so they keep their time.',
         });
     });

@@ -1,5 +1,5 @@
 import {AppError} from '../../../src/entities/errors';
-import {getHorizonWeekStart} from '../../../src/entities/mealPrepOrder';
+import {canFulfillOrder, getHorizonWeekStart} from '../../../src/entities/mealPrepOrder';
 import {getClubDate} from '../../../src/entities/time';
 import {formatShortDate} from '../../../src/utils/formatDate';
 import {formatCents} from '../../../src/utils/formatMoney';
@@ -28,7 +28,7 @@ export const fulfillMealOrder: CallableHandler<'fulfillMealOrder'> = (context, {
     changeAsChef(context, subscriptionId, async (transaction, subscription) => {
         const order = await requireOrder(transaction, subscriptionId, orderId);
         assertOrderStatus(order, 'scheduled');
-        if (getClubDate(transaction.now) < order.deliveryDate) {
+        if (!canFulfillOrder(order, getClubDate(transaction.now))) {
             throw new AppError('meal-order-early', `orderId=${orderId} has deliveryDate=${order.deliveryDate}`);
         }
         const isDelivery = order.mode === 'delivery';

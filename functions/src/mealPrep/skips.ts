@@ -1,5 +1,5 @@
 import {AppError} from '../../../src/entities/errors';
-import {isOrderUnlocked} from '../../../src/entities/mealPrepOrder';
+import {isOrderUnlocked, listPauseOrders} from '../../../src/entities/mealPrepOrder';
 import {RUNNING_STATUSES} from '../../../src/entities/subscription';
 import {formatShortDate} from '../../../src/utils/formatDate';
 import type {CallableHandler} from '../core/feature';
@@ -35,16 +35,17 @@ export const setMealOrderSkipped: CallableHandler<'setMealOrderSkipped'> = (
         });
     });
 
-/** Pauses or resumes. Resuming restores only the weeks that the pause skipped, and not the guest's own skips. */
 export const setSubscriptionPaused: CallableHandler<'setSubscriptionPaused'> = (context, {subscriptionId, isPaused}) =>
     changeAsGuest(context, subscriptionId, async (transaction, subscription) => {
         assertStatus(subscription, ...RUNNING_STATUSES);
         if (subscription.isPaused === isPaused) {
             return;
         }
-        const affectedOrders = (await loadUpcomingOrders(transaction, subscription))
-            .filter(order => isOrderUnlocked(order, transaction.now))
-            .filter(order => (isPaused ? order.status === 'scheduled' : order.isSkippedByPause));
+        const affectedOrders = listPauseOrders(
+            await loadUpcomingOrders(transaction, subscription),
+            isPaused,
+            transaction.now,
+        );
         for (const order of affectedOrders) {
             await updateOrder(transaction, order, {
                 status: isPaused ? 'skipped' : 'scheduled',

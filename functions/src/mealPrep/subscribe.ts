@@ -6,6 +6,7 @@ import {OPEN_STATUSES, type Subscription} from '../../../src/entities/subscripti
 import {DAY_MS} from '../../../src/entities/time';
 import type {User} from '../../../src/entities/user';
 import {formatArea, getFirstName, joinDetails} from '../../../src/utils/formatText';
+import {assertNoBlockBetween} from '../community/connections';
 import {assertParty} from '../core/access';
 import {getDocument, listDocuments, requireDocument} from '../core/collection';
 import {getChefs} from '../core/collections';
@@ -108,6 +109,7 @@ export const subscribeToMealPrep: CallableHandler<'subscribeToMealPrep'> = async
             return {};
         }
         const plan = await requireAvailablePlan(context, input);
+        await assertNoBlockBetween(transaction, user.id, plan.chefId);
         await assertCanRequest(transaction, user.id, plan.id);
         const subscription = createSubscription(user, plan, input, transaction.now);
         transaction.set(getSubscriptions(transaction).doc(id), subscription);
