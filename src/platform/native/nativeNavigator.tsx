@@ -124,15 +124,8 @@ export function createNativeNavigator(): Navigator {
     }
 
     async function replace(screenId: string, destination: Destination): Promise<void> {
-        const found = stacks.findScreen(screenId);
-        if (found?.index === 0 && stacks.modals.includes(found.stack) && destination.options.presentation === 'modal') {
-            const {screen, layout} = createScreen(destination);
-            found.stack.screens = [screen];
-            await Navigation.setStackRoot(screenId, layout);
-        } else {
-            await close(screenId);
-            await open(destination);
-        }
+        await close(screenId);
+        await open(destination);
     }
 
     async function selectTab(currentTabIndex: number): Promise<void> {
