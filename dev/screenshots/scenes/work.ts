@@ -1,33 +1,13 @@
 import {getEvents} from '../../../functions/src/core/collections';
-import {deriveCover} from '../../../src/entities/cover';
 import {addDays, getClubDate, HOUR_MS} from '../../../src/entities/time';
 import type {PhonePage} from '../../browser/PhonePage';
-import {createChef, SAMPLE_ADDRESS, SAMPLE_MENU} from '../../seed/builders';
+import {createChef} from '../../seed/builders';
+import {createDraftDinner, createDraftMenu} from '../../seed/dinnerBuilders';
 import type {SeedContext} from '../../seed/seedContext';
 import type {Scene} from '../scene';
 
-const DRAFT_ID = 'dinner-draft';
-
 function getDateIn(server: SeedContext, dayCount: number): string {
     return addDays(getClubDate(server.clock.now()), dayCount);
-}
-
-function createDraftDinner(server: SeedContext): Promise<unknown> {
-    return server.call('ines', 'saveDinner', {
-        eventId: DRAFT_ID,
-        menuId: 'oysters-menu',
-        details: {
-            title: 'Oysters for Valentine’s',
-            description: '',
-            cover: {imageId: null, dish: 'oysters', cloth: 'wine'},
-            date: getDateIn(server, 33),
-            timeOfDay: '19:30',
-            durationMinutes: 180,
-            address: SAMPLE_ADDRESS,
-            capacity: 8,
-            pricePerSeatCents: 12000,
-        },
-    });
 }
 
 async function openScheduleStep(phone: PhonePage): Promise<void> {
@@ -53,7 +33,7 @@ async function openBuilder(phone: PhonePage): Promise<void> {
 
 async function openRoster(phone: PhonePage, eventId = 'littlenecks'): Promise<void> {
     await phone.open('Work/Roster', {eventId});
-    await phone.waitForText('Guests');
+    await phone.waitForText('Guest list');
 }
 
 function defineScene(name: string, route: Scene['route'], prepare: Scene['prepare'], userId = 'ines'): Scene {
@@ -63,7 +43,7 @@ function defineScene(name: string, route: Scene['route'], prepare: Scene['prepar
 export const workScenes: Scene[] = [
     defineScene('bookings', 'Work/Home', phone => phone.tapTab('Work')),
     defineScene('bookings-scrolled', 'Work/Home', async (phone, server) => {
-        await createDraftDinner(server);
+        await createDraftDinner(server, {id: 'oysters-menu', chefId: 'ines'});
         await phone.tapTab('Work');
         await phone.waitForText('Drafts');
         await phone.scrollToText('Upcoming');
@@ -84,9 +64,7 @@ export const workScenes: Scene[] = [
         'menu-publish-refused',
         'Work/Menu',
         async (phone, server) => {
-            const terms = {cover: deriveCover('menu-leo'), pricePerSeatCents: 4500, lines: {}};
-            await server.call('leo', 'saveMenu', {menuId: 'menu-leo', menu: SAMPLE_MENU, ...terms});
-            await phone.open('Work/Menu', {menuId: 'menu-leo'});
+            await phone.open('Work/Menu', {menuId: (await createDraftMenu(server, 'leo')).id});
             await phone.tap('Publish');
         },
         'leo',
@@ -149,9 +127,19 @@ export const workScenes: Scene[] = [
         await phone.scrollToText('Length');
     }),
     defineScene('roster', 'Work/Roster', phone => openRoster(phone)),
+    defineScene(
+        'roster-allergies',
+        'Work/Roster',
+        async phone => {
+            await openRoster(phone, 'dumplings');
+            await phone.scrollToText('Shellfish');
+        },
+        'mei',
+    ),
     defineScene('roster-draft', 'Work/Roster', async (phone, server) => {
-        await createDraftDinner(server);
-        await phone.open('Work/Roster', {eventId: DRAFT_ID});
+        await phone.open('Work/Roster', {
+            eventId: await createDraftDinner(server, {id: 'azores-menu', chefId: 'ines'}),
+        });
     }),
     defineScene('roster-update', 'Work/Roster', async phone => {
         await openRoster(phone);
@@ -169,7 +157,38 @@ export const workScenes: Scene[] = [
     defineScene('roster-offline', 'Work/Roster', async phone => {
         await openRoster(phone);
         await phone.setDevice({isOnline: false});
-        await phone.scrollToText('Swap the menu');
+        await phone.scrollToText('Guest list');
+    }),
+    defineScene('roster-menu', 'Work/Roster', async phone => {
+        await openRoster(phone);
+        await phone.tap('Menu');
+        await phone.scrollToText('Shopping list');
+    }),
+    defineScene('roster-swap', 'Work/Roster', async phone => {
+        await openRoster(phone);
+        await phone.tap('Menu');
+        await phone.tap(/^Swap the menu/);
+        await phone.tap(/^Salt Pond/);
+        await phone.waitForText('Use this menu');
+    }),
+    defineScene('roster-updates', 'Work/Roster', async phone => {
+        await openRoster(phone, 'oysters');
+        await phone.tap('Send an update');
+        await phone.fill('Message', 'Street parking is easy after six. Bring a bottle if you like.');
+        await phone.tap(/^Send to/);
+        await phone.waitForText(/^Sent to/);
+        await phone.tap('Updates');
+    }),
+    defineScene('roster-cancelled', 'Work/Roster', async phone => {
+        await openRoster(phone, 'azores');
+        await phone.tap('Dinner options');
+        await phone.tap(/^Cancel dinner/);
+        await phone.tap(/^Cancel and refund/);
+        await phone.waitForText(/^Dinner cancelled/);
+    }),
+    defineScene('roster-private', 'Work/Roster', async phone => {
+        await phone.tapTab('Work');
+        await phone.tap(/Private/);
     }),
     defineScene(
         'roster-check-in',

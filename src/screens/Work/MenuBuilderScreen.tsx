@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {CertificationsNotice} from '../../components/CertificationsNotice';
 import {Notice} from '../../components/Notice';
 import {QueryScreen} from '../../components/QueryView';
 import {CardsSkeleton} from '../../components/Skeleton';
@@ -9,6 +8,7 @@ import type {RecipeLines} from '../../entities/recipe';
 import {useAction} from '../../hooks/useAction';
 import {useCanPublish} from '../../hooks/useCanPublish';
 import {useClient} from '../../hooks/useClient';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useQuery} from '../../hooks/useQuery';
 import {useStoredDraft} from '../../hooks/useStoredDraft';
@@ -20,6 +20,7 @@ import {formatDollarText} from '../../utils/formatMoney';
 import {MenuEditor} from './menu/MenuEditor';
 import {RecipeLoader} from './menu/RecipeLoader';
 import {useMenuValidation} from './menu/useMenuValidation';
+import {PublishRefusalSheet} from './PublishRefusalSheet';
 import {SubmitButtonPair, type PairedButton} from './SubmitButtonPair';
 
 type MenuBuilderProps = RouteParams<'Work/MenuBuilder'>;
@@ -40,7 +41,8 @@ function MenuBuilder({
     const canPublish = useCanPublish();
     const [menuId] = useState(() => menu?.id ?? createMenuId(client));
     const [isUploading, setIsUploading] = useState(false);
-    const [triedPublishing, setTriedPublishing] = useState(false);
+    const [isPublishing, setIsPublishing] = useState(false);
+    const refusalSheet = useDisclosure();
     const savedDraft = menu ? toMenuDraft(menu, lines) : createBlankMenuDraft(menuId);
     const draft = useStoredDraft(`menuDraft/${menu?.id ?? 'new'}`, menuDraftSchema, savedDraft);
     const {errors, firstError, validate} = useMenuValidation(draft.value);
@@ -48,8 +50,8 @@ function MenuBuilder({
 
     async function submitMenu(requirement: MenuRequirement): Promise<void> {
         const publishes = requirement === 'published' && !menu?.published;
-        setTriedPublishing(publishes);
-        const content = publishes && !canPublish ? null : validate(requirement);
+        setIsPublishing(publishes);
+        const content = validate(requirement);
         const saved = content && (await save.run(menuId, content, publishes));
         if (!saved) {
             return;
@@ -64,13 +66,13 @@ function MenuBuilder({
 
     const createSaveButton = (label: string, requirement: MenuRequirement): PairedButton => ({
         label,
-        isLoading: save.isPending && !triedPublishing,
+        isLoading: save.isPending && !isPublishing,
         onPress: () => submitMenu(requirement),
     });
     const publishButton = {
         label: 'Publish',
-        isLoading: save.isPending && triedPublishing,
-        onPress: () => submitMenu('published'),
+        isLoading: save.isPending && isPublishing,
+        onPress: canPublish ? () => submitMenu('published') : refusalSheet.open,
     };
 
     function getButtons(): {primary: PairedButton; secondary: PairedButton | null} {
@@ -83,13 +85,12 @@ function MenuBuilder({
         return {primary: publishButton, secondary: createSaveButton('Save draft', 'draft')};
     }
 
-    const isRefused = triedPublishing && !canPublish;
     const footer = (
         <>
-            {isRefused && <CertificationsNotice requiredCount={4} />}
+            <PublishRefusalSheet sheet={refusalSheet} />
             <SubmitButtonPair
                 {...getButtons()}
-                errorMessage={isRefused ? null : (firstError ?? save.errorMessage)}
+                errorMessage={firstError ?? save.errorMessage}
                 disabledReason={isUploading && 'Uploading your photo…'}
             />
         </>

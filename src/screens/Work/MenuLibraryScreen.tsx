@@ -22,9 +22,9 @@ function MenuRow({menu}: {menu: Menu}): ReactElement {
     const navigation = useNavigation();
     return (
         <Touchable onPress={() => navigation.open('Work/Menu', {menuId: menu.id})} style={styles.row}>
-            <CoverThumbnail cover={menu.cover} size={88} />
+            <CoverThumbnail cover={menu.cover} size={76} />
             <Column fill gap={4}>
-                <Text variant="dish" numberOfLines={2}>
+                <Text variant="dish" numberOfLines={3}>
                     {menu.title}
                 </Text>
                 <Text variant="secondary">{formatMenuSize(menu)}</Text>

@@ -1,7 +1,6 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {CertificationsNotice} from '../../components/CertificationsNotice';
 import {GoneState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
 import {QueryScreen} from '../../components/QueryView';
@@ -11,6 +10,7 @@ import {Row} from '../../components/Stack';
 import type {Menu} from '../../entities/menu';
 import {useCallable} from '../../hooks/useAction';
 import {useCanPublish} from '../../hooks/useCanPublish';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useQuery} from '../../hooks/useQuery';
 import {useIsOnline} from '../../hooks/useSession';
@@ -19,18 +19,18 @@ import {FoodCostSummary} from '../Pantry/FoodCostSummary';
 import {getMenuStatusTag} from './menu/getMenuStatusTag';
 import {MenuOptions} from './menu/MenuOptions';
 import {MenuPreview} from './menu/MenuPreview';
+import {PublishRefusalSheet} from './PublishRefusalSheet';
 
 function MenuFooter({menu}: {menu: Menu}): ReactElement {
     const navigation = useNavigation();
     const isOnline = useIsOnline();
     const canPublish = useCanPublish();
-    const [triedPublishing, setTriedPublishing] = useState(false);
+    const refusalSheet = useDisclosure();
     const publishing = useCallable('publishMenu');
     const menuId = menu.id;
 
     async function publishMenu(): Promise<void> {
-        setTriedPublishing(true);
-        if (canPublish && (await publishing.run({menuId}))) {
+        if (await publishing.run({menuId})) {
             navigation.showToast('Menu published.', 'positive');
         }
     }
@@ -42,7 +42,7 @@ function MenuFooter({menu}: {menu: Menu}): ReactElement {
 
     return (
         <>
-            {triedPublishing && <CertificationsNotice requiredCount={4} />}
+            <PublishRefusalSheet sheet={refusalSheet} />
             <Notice tone="error" message={publishing.errorMessage} />
             <Row gap={8} align="stretch">
                 <Button variant="secondary" label="Edit" onPress={openBuilder} style={styles.secondary} />
@@ -57,7 +57,7 @@ function MenuFooter({menu}: {menu: Menu}): ReactElement {
                         label={isOnline ? 'Publish' : 'Reconnect to publish'}
                         isLoading={publishing.isPending}
                         isDisabled={!isOnline}
-                        onPress={publishMenu}
+                        onPress={canPublish ? publishMenu : refusalSheet.open}
                         style={styles.primary}
                     />
                 )}

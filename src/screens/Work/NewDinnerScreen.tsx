@@ -15,6 +15,7 @@ import type {Menu} from '../../entities/menu';
 import {useAction} from '../../hooks/useAction';
 import {useCanPublish} from '../../hooks/useCanPublish';
 import {useClient} from '../../hooks/useClient';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useUser} from '../../hooks/useSession';
@@ -24,6 +25,7 @@ import {ListingFields, ScheduleFields, SeatFields, VenueFields} from './dinner/D
 import {createDinnerFormSchema, type DinnerFormValues} from './dinner/dinnerForm';
 import {DinnerReview} from './dinner/DinnerReview';
 import {MenuChoice} from './dinner/MenuChoice';
+import {PublishRefusalSheet} from './PublishRefusalSheet';
 import {SubmitButtonPair} from './SubmitButtonPair';
 
 const DEFAULT_CAPACITY = 10;
@@ -51,7 +53,8 @@ export function NewDinnerScreen({menu: initialMenu}: {menu?: Menu}): ReactElemen
     const [wasMenuSkipped, setWasMenuSkipped] = useState(false);
     const [isUploading, setIsUploading] = useState(false);
     const [reviewedDetails, setReviewedDetails] = useState<DinnerDetails | null>(null);
-    const [triedPublishing, setTriedPublishing] = useState(false);
+    const [isPublishing, setIsPublishing] = useState(false);
+    const refusalSheet = useDisclosure();
     const save = useAction(saveDinner);
     const schema = createDinnerFormSchema(useNow());
     const form = useForm({
@@ -99,8 +102,8 @@ export function NewDinnerScreen({menu: initialMenu}: {menu?: Menu}): ReactElemen
     }
 
     async function submitDinner(publishes: boolean): Promise<void> {
-        setTriedPublishing(publishes);
-        if (!menu || !reviewedDetails || (publishes && !canPublish)) {
+        setIsPublishing(publishes);
+        if (!menu || !reviewedDetails) {
             return;
         }
         if (await save.run({eventId, menuId: menu.id, details: reviewedDetails}, publishes)) {
@@ -111,16 +114,16 @@ export function NewDinnerScreen({menu: initialMenu}: {menu?: Menu}): ReactElemen
 
     const reviewFooter = (
         <>
-            {triedPublishing && <CertificationsNotice requiredCount={4} />}
+            <PublishRefusalSheet sheet={refusalSheet} />
             <SubmitButtonPair
                 primary={{
                     label: 'Publish',
-                    isLoading: save.isPending && triedPublishing,
-                    onPress: () => submitDinner(true),
+                    isLoading: save.isPending && isPublishing,
+                    onPress: canPublish ? () => submitDinner(true) : refusalSheet.open,
                 }}
                 secondary={{
                     label: 'Save draft',
-                    isLoading: save.isPending && !triedPublishing,
+                    isLoading: save.isPending && !isPublishing,
                     onPress: () => submitDinner(false),
                 }}
                 errorMessage={save.errorMessage}

@@ -1,17 +1,14 @@
 import {useState, type ReactElement} from 'react';
-import {SubmitButton} from '../../components/BottomBar';
-import {CertificationsNotice} from '../../components/CertificationsNotice';
+import {toOptions} from '../../components/Chip';
+import {EmptyState} from '../../components/EmptyState';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
+import {SegmentedControl} from '../../components/SegmentedControl';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {isChefDraft, isCheckInOpen, isDinnerLive} from '../../entities/dinner';
 import type {DinnerEvent} from '../../entities/event';
 import {listBuyerIds} from '../../entities/roster';
 import type {Ticket} from '../../entities/ticket';
-import {useCallable} from '../../hooks/useAction';
-import {useCanPublish} from '../../hooks/useCanPublish';
-import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
 import {createRosterQuery} from '../../services/dinners';
@@ -21,37 +18,26 @@ import {DinnerHeader} from './roster/DinnerHeader';
 import {DinnerMenuSection} from './roster/DinnerMenuSection';
 import {DinnerOptions} from './roster/DinnerOptions';
 import {GuestList} from './roster/GuestList';
+import {PublishDinnerButton} from './roster/PublishDinnerButton';
 import {SendUpdateButton} from './roster/SendUpdateButton';
 import {SentUpdates} from './roster/SentUpdates';
 
-function PublishButton({eventId}: {eventId: string}): ReactElement {
-    const navigation = useNavigation();
-    const canPublish = useCanPublish();
-    const [triedPublishing, setTriedPublishing] = useState(false);
-    const publishing = useCallable('publishDinner');
-
-    async function publishDinner(): Promise<void> {
-        setTriedPublishing(true);
-        if (canPublish && (await publishing.run({eventId}))) {
-            navigation.showToast('Your dinner is live in Discover.', 'positive');
-        }
-    }
-    return (
-        <>
-            {triedPublishing && <CertificationsNotice requiredCount={4} />}
-            <SubmitButton label="Publish dinner" action={publishing} onPress={publishDinner} />
-        </>
-    );
-}
+const SEGMENT_LABELS = {guests: 'Guests', menu: 'Menu', updates: 'Updates'};
+type Segment = keyof typeof SEGMENT_LABELS;
 
 /** The guest list comes first during check-in, and the allergies while the chef is still planning. */
 function GuestSections({event, tickets}: {event: DinnerEvent; tickets: Ticket[]}): ReactElement {
     const now = useNow();
     if (tickets.length === 0) {
-        const description = isDinnerLive(event, now)
-            ? 'No tickets yet. Guests and their allergies appear here as seats fill.'
-            : 'No seats were sold.';
-        return <Section title="Guests" description={description} />;
+        return isDinnerLive(event, now) ? (
+            <EmptyState
+                illustration="ticket"
+                title="No guests yet."
+                message="Names and allergies appear here as seats fill."
+            />
+        ) : (
+            <EmptyState illustration="ticket" title="No seats were sold." />
+        );
     }
     const guestList = <GuestList key="guests" event={event} tickets={tickets} />;
     const allergies = <AllergySummary key="allergies" tickets={tickets} menu={event.menu} />;
@@ -61,24 +47,36 @@ function GuestSections({event, tickets}: {event: DinnerEvent; tickets: Ticket[]}
 function Roster({event}: {event: DinnerEvent}): ReactElement {
     const now = useNow();
     const roster = useQuery(createRosterQuery(event.id));
-    const recipientCount = listBuyerIds(roster.data ?? []).length;
+    const [selectedSegment, setSelectedSegment] = useState<Segment>('guests');
     const hasGuestList = event.status === 'published' || event.status === 'completed';
-    const footer = isChefDraft(event) ? (
-        <PublishButton eventId={event.id} />
-    ) : (
-        isDinnerLive(event, now) &&
-        recipientCount > 0 && <SendUpdateButton event={event} recipientCount={recipientCount} />
-    );
+    const segment = hasGuestList ? selectedSegment : 'menu';
+    const recipientCount = listBuyerIds(roster.data ?? []).length;
+
+    function renderFooter(): ReactElement | null {
+        if (isChefDraft(event)) {
+            return <PublishDinnerButton eventId={event.id} />;
+        }
+        const canSendUpdate = isDinnerLive(event, now) && recipientCount > 0;
+        return canSendUpdate ? <SendUpdateButton event={event} recipientCount={recipientCount} /> : null;
+    }
+
     return (
-        <Screen footer={footer}>
+        <Screen footer={renderFooter()}>
             <DinnerHeader event={event} />
             {hasGuestList && (
+                <SegmentedControl<Segment>
+                    options={toOptions(SEGMENT_LABELS)}
+                    value={segment}
+                    onChange={setSelectedSegment}
+                />
+            )}
+            {segment === 'guests' && (
                 <QueryView query={roster} skeleton={<RowsSkeleton rowCount={3} />}>
                     {tickets => <GuestSections event={event} tickets={tickets} />}
                 </QueryView>
             )}
-            <DinnerMenuSection event={event} />
-            <SentUpdates eventId={event.id} />
+            {segment === 'menu' && <DinnerMenuSection event={event} />}
+            {segment === 'updates' && <SentUpdates eventId={event.id} />}
             <DinnerOptions event={event} roster={roster} />
         </Screen>
     );

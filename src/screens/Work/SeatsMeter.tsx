@@ -17,7 +17,10 @@ export function SeatsMeter({event}: {event: DinnerEvent}): ReactElement {
                     <Text variant="title">{`${event.seatsSold} of ${event.capacity}`}</Text>
                     {event.proposalId ? ' confirmed' : ' seats sold'}
                 </Text>
-                <Text variant="title">{formatPrice(getDinnerRevenueCents(event))}</Text>
+                <Text variant="secondary">
+                    <Text variant="title">{formatPrice(getDinnerRevenueCents(event))}</Text>
+                    {event.proposalId ? ' booked' : ' in sales'}
+                </Text>
             </Row>
             <Row aria-hidden style={styles.track}>
                 <View style={[styles.fill, {flex: event.seatsSold}]} />

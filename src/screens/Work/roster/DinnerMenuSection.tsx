@@ -15,7 +15,6 @@ import {useNavigation} from '../../../hooks/useNavigation';
 import {useNow} from '../../../hooks/useNow';
 import {formatDeadline} from '../../../utils/formatDate';
 import {formatMenuSize} from '../../../utils/formatMenu';
-import {joinDetails} from '../../../utils/formatText';
 
 /** Leaves time for the picker or the Menu Builder to close, since iOS presents one modal at a time. */
 const CONFIRMATION_DELAY_MS = 5 * DISMISSAL_DELAY_MS;
@@ -79,47 +78,46 @@ function SwapMenuRow({event}: {event: DinnerEvent}): ReactElement {
     );
 }
 
-/** The ways to change and shop for the menu of an editable dinner, or the menu itself once it is final. */
-export function DinnerMenuSection({event}: {event: DinnerEvent}): ReactElement | null {
+function MenuActions({event}: {event: DinnerEvent}): ReactElement {
     const navigation = useNavigation();
     const now = useNow();
     const {id: eventId, menu} = event;
-    if (!isDinnerEditable(event, now)) {
-        return (
-            menu && (
-                <Section title="The menu">
-                    <MenuCard menu={menu} />
-                </Section>
-            )
-        );
-    }
     return (
-        <Section title="The menu" description={menu ? joinDetails(menu.title, formatMenuSize(menu)) : 'No menu yet.'}>
-            <DividedList isCard>
+        <DividedList isCard>
+            <ListRow
+                icon="silverware-fork-knife"
+                title={menu ? 'Edit dishes' : 'Build a menu'}
+                subtitle="For this dinner only"
+                onPress={() => navigation.open('Work/EventMenu', {eventId})}
+            />
+            {canSwapMenu(event, now) ? (
+                <SwapMenuRow event={event} />
+            ) : (
+                <ListRow icon="lock-outline" title="Swapping is closed" subtitle="It ends 72 hours before the dinner" />
+            )}
+            {menu && (
                 <ListRow
-                    icon="silverware-fork-knife"
-                    title={menu ? 'Edit dishes' : 'Build a menu'}
-                    subtitle="For this dinner only"
-                    onPress={() => navigation.open('Work/EventMenu', {eventId})}
+                    icon="basket-outline"
+                    title="Shopping list"
+                    subtitle="Scaled to your guest count"
+                    onPress={() => navigation.open('Pantry/ShoppingList', {eventId})}
                 />
-                {canSwapMenu(event, now) ? (
-                    <SwapMenuRow event={event} />
-                ) : (
-                    <ListRow
-                        icon="lock-outline"
-                        title="Swapping is closed"
-                        subtitle="It ends 72 hours before the dinner"
-                    />
-                )}
-                {menu && (
-                    <ListRow
-                        icon="basket-outline"
-                        title="Shopping list"
-                        subtitle="Scaled to your guest count"
-                        onPress={() => navigation.open('Pantry/ShoppingList', {eventId})}
-                    />
-                )}
-            </DividedList>
-        </Section>
+            )}
+        </DividedList>
+    );
+}
+
+/** The dinner's own menu, below the ways to change it and shop for it while the dinner is editable. */
+export function DinnerMenuSection({event}: {event: DinnerEvent}): ReactElement {
+    const {menu} = event;
+    return (
+        <>
+            {isDinnerEditable(event, useNow()) && <MenuActions event={event} />}
+            <Section
+                title={menu?.title ?? 'The menu'}
+                description={menu ? formatMenuSize(menu) : 'No menu is attached.'}>
+                {menu && <MenuCard menu={menu} />}
+            </Section>
+        </>
     );
 }

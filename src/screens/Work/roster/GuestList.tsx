@@ -83,7 +83,7 @@ export function GuestList({event, tickets}: {event: DinnerEvent; tickets: Ticket
     const now = useNow();
     const RowComponent = isCheckInOpen(event, now) ? CheckInRow : GuestRow;
     return (
-        <Section title="Guests" description={describeCheckIn(event, tickets, now)}>
+        <Section title="Guest list" description={describeCheckIn(event, tickets, now)}>
             <DividedList isCard>
                 {sortRoster(tickets).map(ticket => (
                     <RowComponent key={ticket.id} ticket={ticket} />
