@@ -42,7 +42,7 @@ export function ChefCard({chef, onPress}: {chef: Chef; onPress(): void}): ReactE
 }
 
 const useStyles = createStylesHook(colors => ({
-    cover: {aspectRatio: 1.85, borderRadius: RADIUS.card},
+    cover: {aspectRatio: 1.65, borderRadius: RADIUS.card},
     ring: {
         alignSelf: 'flex-start',
         marginLeft: 12,

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useMemo, useRef} from 'react';
 import {z} from 'zod';
 import {hasErrorCode} from '../entities/errors';
 import {
@@ -8,12 +8,21 @@ import {
     type OutgoingMessage,
     type ThreadKey,
 } from '../entities/thread';
-import {createId, getNow, getUserStorage} from '../services/client';
+import {createId, getNow} from '../services/client';
 import {sendMessage} from '../services/threads';
 import {useClient} from './useClient';
-import {useUser} from './useSession';
+import {useStoredDraft} from './useStoredDraft';
 
-const storedOutboxSchema = z.object({draft: z.string(), messages: z.array(outgoingMessageSchema)});
+/** The result of a send that was in progress when the screen closed is unknown, and retrying it is safe. */
+function restoreMessages(stored: OutgoingMessage[]): OutgoingMessage[] {
+    return stored.filter(({status}) => status !== 'sent').map(message => ({...message, status: 'failed'}));
+}
+
+const storedOutboxSchema = z.object({
+    draft: z.string(),
+    messages: z.array(outgoingMessageSchema).transform(restoreMessages),
+});
+const EMPTY_OUTBOX: z.infer<typeof storedOutboxSchema> = {draft: '', messages: []};
 
 export interface Outbox {
     draft: string;
@@ -25,44 +34,30 @@ export interface Outbox {
     discardMessage(messageId: string): void;
 }
 
-/** The result of a send that was in progress when the screen closed is unknown, and retrying it is safe. */
-function restoreMessages(stored: OutgoingMessage[]): OutgoingMessage[] {
-    return stored.filter(({status}) => status !== 'sent').map(message => ({...message, status: 'failed'}));
-}
-
 /** Holds the draft and the unsent messages of a thread, and keeps both on the device. */
 export function useOutbox(thread: ThreadKey, listedMessages: Message[] | undefined): Outbox {
     const client = useClient();
-    const userId = useUser().id;
-    const storage = useMemo(() => getUserStorage(client, userId), [client, userId]);
-    const storageKey = `outbox/${getThreadParentPath(thread)}`;
-    const [isRestored, setIsRestored] = useState(false);
-    const [draft, setDraft] = useState('');
-    const [messages, setMessages] = useState<OutgoingMessage[]>([]);
+    const {value, change} = useStoredDraft(`outbox/${getThreadParentPath(thread)}`, storedOutboxSchema, EMPTY_OUTBOX);
     const lastSend = useRef(Promise.resolve());
+    const listedIds = useMemo(() => new Set(listedMessages?.map(({id}) => id)), [listedMessages]);
+    const messages = useMemo(() => value.messages.filter(({id}) => !listedIds.has(id)), [value.messages, listedIds]);
 
-    const isListed = (messageId: string): boolean => Boolean(listedMessages?.some(({id}) => id === messageId));
-    if (messages.some(({id}) => isListed(id))) {
-        setMessages(messages.filter(({id}) => !isListed(id)));
+    function changeMessages(getNextMessages: (current: OutgoingMessage[]) => OutgoingMessage[]): void {
+        change(current => ({...current, messages: getNextMessages(current.messages)}));
     }
 
+    const hasListedMessages = messages.length < value.messages.length;
+    const removeListedMessages = useEffectEvent(() =>
+        changeMessages(current => current.filter(({id}) => !listedIds.has(id))),
+    );
     useEffect(() => {
-        void storage.read(storageKey, storedOutboxSchema).then(stored => {
-            if (stored) {
-                setDraft(current => current || stored.value.draft);
-                setMessages(current => [...restoreMessages(stored.value.messages), ...current]);
-            }
-            setIsRestored(true);
-        });
-    }, [storage, storageKey]);
-    useEffect(() => {
-        if (isRestored) {
-            storage.write(storageKey, {draft, messages}).catch(client.platform.crashReporter.captureError);
+        if (hasListedMessages) {
+            removeListedMessages();
         }
-    }, [client, storage, storageKey, isRestored, draft, messages]);
+    }, [hasListedMessages]);
 
     function setStatus(messageId: string, status: OutgoingMessage['status']): void {
-        setMessages(current => current.map(message => (message.id === messageId ? {...message, status} : message)));
+        changeMessages(current => current.map(message => (message.id === messageId ? {...message, status} : message)));
     }
 
     /** Sends run one at a time, so the server's timestamps keep the order in which the messages were written. */
@@ -79,21 +74,20 @@ export function useOutbox(thread: ThreadKey, listedMessages: Message[] | undefin
     function sendDraft(): void {
         const message: OutgoingMessage = {
             id: createId(client),
-            body: draft.trim(),
+            body: value.draft.trim(),
             status: 'sending',
             createdAt: getNow(client),
         };
-        setDraft('');
-        setMessages(current => [...current, message]);
+        change(current => ({draft: '', messages: [...current.messages, message]}));
         enqueueSend(message);
     }
 
     return {
-        draft,
-        setDraft,
+        draft: value.draft,
+        setDraft: draft => change(current => ({...current, draft})),
         messages,
         sendDraft,
         retryMessage: enqueueSend,
-        discardMessage: messageId => setMessages(current => current.filter(({id}) => id !== messageId)),
+        discardMessage: messageId => changeMessages(current => current.filter(({id}) => id !== messageId)),
     };
 }

@@ -1,12 +1,23 @@
-import {doc, runTransaction, serverTimestamp, type FirestoreError} from 'firebase/firestore';
+import {
+    collection,
+    doc,
+    getDocs,
+    limit,
+    query,
+    runTransaction,
+    serverTimestamp,
+    where,
+    type FirestoreError,
+} from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 import {AppError} from '../entities/errors';
-import {getThreadParentPath, type Message, type ThreadKey} from '../entities/thread';
+import {getThreadLink, getThreadParentPath, type Message, type ThreadKey} from '../entities/thread';
 import {REQUEST_TIMEOUT_MS} from './callFunction';
 import {assertOnline, requireUserId, type Client} from './client';
 import {commitWrites} from './commitWrites';
 
 const SEND_ATTEMPT_COUNT = 2;
+const MAX_NOTIFICATION_COUNT = 20;
 
 /**
  * Creates the message unless its `id` exists, so a retry sends nothing twice. It is a transaction because Firestore
@@ -39,10 +50,21 @@ export async function sendMessage(
     });
 }
 
-export function markThreadRead(client: Client, thread: ThreadKey): Promise<void> {
-    return commitWrites(client, (batch, firestore) =>
-        batch.update(doc(firestore, getThreadParentPath(thread), 'threadStates', requireUserId(client)), {
-            unreadCount: 0,
-        }),
+/** Resets the member's unread count, and marks the thread's notifications in the inbox as read. */
+export async function markThreadRead(client: Client, thread: ThreadKey): Promise<void> {
+    const {firestore} = client.platform.backend;
+    const userId = requireUserId(client);
+    const notifications = await getDocs(
+        query(
+            collection(firestore, 'notifications'),
+            where('userId', '==', userId),
+            where('route', '==', getThreadLink(thread)),
+            where('isRead', '==', false),
+            limit(MAX_NOTIFICATION_COUNT),
+        ),
     );
+    await commitWrites(client, batch => {
+        batch.update(doc(firestore, getThreadParentPath(thread), 'threadStates', userId), {unreadCount: 0});
+        notifications.forEach(({ref}) => batch.update(ref, {isRead: true}));
+    });
 }

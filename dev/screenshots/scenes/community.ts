@@ -56,7 +56,7 @@ export const communityScenes: Scene[] = [
         userId: 'dana',
         async prepare(phone) {
             await openContacts(phone);
-            await phone.tap('Carmen Ruiz');
+            await phone.tap(/Carmen Ruiz/);
             await phone.tap(/carmen@example.com/);
         },
     },

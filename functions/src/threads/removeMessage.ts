@@ -1,12 +1,22 @@
 import {getThreadLink, type ThreadKey} from '../../../src/entities/thread';
 import {getNotifications} from '../core/collections';
 import type {Transaction} from '../core/Transaction';
-import {createPreview} from './createPreview';
+import {getMealPrepActivities} from '../mealPrep/collections';
 import {getMessages, getThreadStates} from './collections';
+import {createPreview} from './createPreview';
 
 const MAX_COPY_COUNT = 100;
 
-/** Empties a message, and removes its copies from the thread previews and the inbox. */
+async function removeActivityCopy(transaction: Transaction, subscriptionId: string, preview: string): Promise<void> {
+    const [activity] = await transaction.list(
+        getMealPrepActivities(transaction).where('refId', '==', subscriptionId).where('kind', '==', 'message').limit(1),
+    );
+    if (activity?.detail.includes(preview)) {
+        transaction.delete(getMealPrepActivities(transaction).doc(activity.id));
+    }
+}
+
+/** Empties a message, and removes its copies from the thread previews, the inbox and the chef's activity feed. */
 export async function removeMessage(transaction: Transaction, thread: ThreadKey, messageId: string): Promise<void> {
     const reference = getMessages(transaction, thread).doc(messageId);
     const message = await transaction.get(reference);
@@ -22,10 +32,14 @@ export async function removeMessage(transaction: Transaction, thread: ThreadKey,
             transaction.set(getThreadStates(transaction, thread).doc(state.id), {...state, lastMessage});
         }
     }
+    const preview = createPreview(message.body);
+    if (thread.kind === 'subscription') {
+        await removeActivityCopy(transaction, thread.id, preview);
+    }
     const notifications = await transaction.list(
         getNotifications(transaction)
             .where('route', '==', getThreadLink(thread))
-            .where('body', '==', createPreview(message.body))
+            .where('body', '==', preview)
             .limit(MAX_COPY_COUNT),
     );
     notifications.forEach(({id}) => transaction.delete(getNotifications(transaction).doc(id)));

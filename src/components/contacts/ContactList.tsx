@@ -43,9 +43,7 @@ function ContactRow({option, selectedEmail, isMultiple, onPress}: ContactRowProp
     return (
         <Touchable
             role={isMultiple ? 'checkbox' : 'button'}
-            aria-label={option.label}
             aria-checked={isMultiple ? isSelected : undefined}
-            accessibilityHint={formatEmails(option)}
             onPress={onPress}>
             <ListRow
                 title={option.label}

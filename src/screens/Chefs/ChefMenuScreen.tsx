@@ -59,4 +59,4 @@ export function ChefMenuScreen({menuId}: {menuId: string}): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({cover: {aspectRatio: 1.85, marginBottom: 8, borderRadius: RADIUS.card}});
+const styles = StyleSheet.create({cover: {aspectRatio: 1.65, marginBottom: 8, borderRadius: RADIUS.card}});

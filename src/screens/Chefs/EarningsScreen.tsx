@@ -68,7 +68,7 @@ function Statement({statement}: {statement: EarningsStatement}): ReactElement {
                 <Divider />
                 <AmountRow isTotal label="Net earnings" cents={statement.netCents} />
             </Column>
-            <Section title="By dinner" description="A payment and its refunds count in the month it was paid.">
+            <Section title="By dinner" description="Refunds count in the month of their payment.">
                 <DividedList>
                     {statement.groups.map(group => (
                         <GroupRow key={group.id} group={group} />

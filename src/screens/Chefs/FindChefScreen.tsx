@@ -69,7 +69,7 @@ export function FindChefScreen(): ReactElement {
                 />
                 <ChoiceCard
                     title="Custom menu"
-                    description="Built around your occasion, cuisine and budget."
+                    description="Your occasion, cuisine and budget."
                     covers={CUSTOM_COVERS}
                     onPress={() => navigation.open('Proposals/Request')}
                 />

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {ChefCover} from '../../components/ChefCard';
 import {ChefRating} from '../../components/ChefRating';
@@ -46,8 +47,8 @@ export function KitchenHeader({chef, canFollow}: {chef: Chef; canFollow: boolean
                 <Text variant="display" role="heading">
                     {chef.name}
                 </Text>
-                <Row wrap gap={8} justify="space-between">
-                    <Row wrap gap={10} style={DETAILS_STYLE}>
+                <Row gap={8}>
+                    <Row fill wrap style={styles.details}>
                         <Text color="onSurfaceVariant">{formatChefArea(chef)}</Text>
                         <ChefRating chef={chef} />
                     </Row>
@@ -66,4 +67,4 @@ export function KitchenHeader({chef, canFollow}: {chef: Chef; canFollow: boolean
     );
 }
 
-const DETAILS_STYLE = {flexShrink: 1} as const;
+const styles = StyleSheet.create({details: {columnGap: 10, rowGap: 2}});

@@ -130,4 +130,4 @@ export function InviteFriendScreen(): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({banner: {aspectRatio: 2.3, marginBottom: 10, borderRadius: RADIUS.card}});
+const styles = StyleSheet.create({banner: {aspectRatio: 1.9, marginBottom: 10, borderRadius: RADIUS.card}});

@@ -75,12 +75,7 @@ function MemberPage({profile}: {profile: Profile}): ReactElement {
     return (
         <Screen>
             <ProfileCard profile={isBlocked ? {...profile, bio: ''} : profile} />
-            {isSelf && (
-                <Notice
-                    icon="eye-outline"
-                    message="This is how other members see you. They never see your full name, phone or email."
-                />
-            )}
+            {isSelf && <Notice icon="eye-outline" message="This is how other members see you." />}
             {isBlocked && <BlockedNotice {...member} />}
             {chef?.isListed && !isBlocked && (
                 <Section title="Kitchen">
