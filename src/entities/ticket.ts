@@ -47,7 +47,7 @@ export type WaitlistMember = z.infer<typeof waitlistMemberSchema>;
 
 export const MAX_SAVED_EVENT_COUNT = 100;
 
-/** `savedEvents/{userId}`: the dinners that a member saved, latest first. Written by that member. */
+/** `savedEvents/{userId}`: the dinners that a member saved, in the order saved. Written by that member. */
 export const savedEventsSchema = z.object({eventIds: z.array(idSchema)});
 export type SavedEvents = z.infer<typeof savedEventsSchema>;
 

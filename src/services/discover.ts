@@ -1,7 +1,18 @@
-import {collection, doc, orderBy, query, where} from 'firebase/firestore';
+import {
+    arrayRemove,
+    arrayUnion,
+    collection,
+    doc,
+    getDocFromServer,
+    orderBy,
+    query,
+    where,
+    type FieldValue,
+} from 'firebase/firestore';
 import {getStartsAtRange, type DiscoverFilters} from '../entities/discoverFilters';
 import {eventSchema, type DinnerEvent} from '../entities/event';
-import {MAX_SAVED_EVENT_COUNT, savedEventsSchema, type SavedEvents} from '../entities/ticket';
+import {savedEventsSchema, type SavedEvents} from '../entities/ticket';
+import {parseDocument} from '../factories/parseDocument';
 import {getUserStorage, requireUserId, type Client} from './client';
 import {commitWrites} from './commitWrites';
 import {createEventQuery} from './coreQueries';
@@ -39,15 +50,31 @@ export function cacheEvent(client: Client, event: DinnerEvent): Promise<void> {
         .catch(client.platform.crashReporter.captureError);
 }
 
+/** Reads and caches each event. One that cannot be read now is cached when a screen next shows it. */
+export async function cacheEventsById(client: Client, eventIds: string[]): Promise<void> {
+    await Promise.allSettled(
+        eventIds.map(async eventId => {
+            const snapshot = await getDocFromServer(doc(client.platform.backend.firestore, 'events', eventId));
+            await cacheEvent(client, parseDocument(eventSchema, snapshot));
+        }),
+    );
+}
+
 export function createSavedEventsQuery(userId: string): QuerySource<SavedEvents | null> {
     return defineDocumentQuery(`savedEvents/${userId}`, savedEventsSchema);
 }
 
-/** Replaces the member's saved list. Beyond the limit, the dinners that were saved first are dropped. */
-export function writeSavedEventIds(client: Client, eventIds: string[]): Promise<void> {
+function changeSavedEventIds(client: Client, change: FieldValue): Promise<void> {
     return commitWrites(client, (batch, firestore) =>
-        batch.set(doc(firestore, 'savedEvents', requireUserId(client)), {
-            eventIds: eventIds.slice(0, MAX_SAVED_EVENT_COUNT),
-        }),
+        batch.set(doc(firestore, 'savedEvents', requireUserId(client)), {eventIds: change}, {merge: true}),
     );
+}
+
+/** Also caches `event`, so that the Saved list shows it offline. */
+export async function saveEvent(client: Client, event: DinnerEvent): Promise<void> {
+    await Promise.all([changeSavedEventIds(client, arrayUnion(event.id)), cacheEvent(client, event)]);
+}
+
+export function unsaveEvent(client: Client, eventId: string): Promise<void> {
+    return changeSavedEventIds(client, arrayRemove(eventId));
 }

@@ -212,7 +212,6 @@ const ticketScenes: Scene[] = [
         route: 'Bookings/Ticket',
         userId: 'dana',
         async prepare(phone) {
-            await phone.page.unroute('**/confirmPayment');
             await openCheckout(phone, 'littlenecks');
             await phone.tap('Increase Seats');
             await payWith(phone, /4242/);

@@ -92,10 +92,15 @@ export class Transaction {
         this.commitCallbacks.push(callback);
     }
 
-    async commit(batch = this.firestore.batch()): Promise<void> {
-        const documents = [...this.documents.values()];
-        if (documents.some(document => document.isModified)) {
-            documents.forEach(document => addToBatch(batch, document));
+    /** Returns the pending writes by document; a null entity is a deletion. */
+    listWrites(): Pick<TrackedDocument, 'reference' | 'entity'>[] {
+        return [...this.documents.values()].filter(document => document.isModified);
+    }
+
+    async commit(): Promise<void> {
+        if (this.listWrites().length > 0) {
+            const batch = this.firestore.batch();
+            this.documents.forEach(document => addToBatch(batch, document));
             await batch.commit();
         }
     }

@@ -5,7 +5,7 @@ import type {Transaction} from '../core/Transaction';
 import {getWaitlists} from './collections';
 
 type SeatChanges = Partial<
-    Pick<DinnerEvent, 'capacity' | 'seatsSold' | 'seatsReserved' | 'holds' | 'attendeeInitials'>
+    Pick<DinnerEvent, 'capacity' | 'seatsSold' | 'ticketSalesCents' | 'seatsReserved' | 'holds' | 'attendeeInitials'>
 >;
 
 async function recordSellOut(transaction: Transaction, eventId: string): Promise<void> {

@@ -14,8 +14,9 @@ export async function issueTicket(transaction: Transaction, ticket: Ticket): Pro
         transaction.get(attendeeReference),
         transaction.get(getUsers(transaction).doc(ticket.buyerId)),
     ]);
-    await changeSeats(transaction, ticket.eventId, ({seatsSold, attendeeInitials}) => ({
+    await changeSeats(transaction, ticket.eventId, ({seatsSold, ticketSalesCents, attendeeInitials}) => ({
         seatsSold: seatsSold + ticket.seats,
+        ticketSalesCents: ticketSalesCents + ticket.amountCents,
         attendeeInitials: attendee ? attendeeInitials : [...attendeeInitials, getFirstInitial(ticket.buyerName)],
     }));
     transaction.set(attendeeReference, {
@@ -44,10 +45,11 @@ export async function revokeTicket(transaction: Transaction, ticketId: string): 
     const attendeeReference = getAttendees(transaction, ticket.eventId).doc(ticket.buyerId);
     const attendee = await transaction.require(attendeeReference);
     const seatCount = attendee.seatCount - ticket.seats;
-    await changeSeats(transaction, ticket.eventId, ({seatsSold, attendeeInitials}) => {
+    await changeSeats(transaction, ticket.eventId, ({seatsSold, ticketSalesCents, attendeeInitials}) => {
         const removedIndex = seatCount > 0 ? -1 : attendeeInitials.indexOf(getFirstInitial(attendee.displayName));
         return {
             seatsSold: seatsSold - ticket.seats,
+            ticketSalesCents: ticketSalesCents - ticket.amountCents,
             attendeeInitials: attendeeInitials.filter((_, index) => index !== removedIndex),
         };
     });

@@ -8,7 +8,7 @@ import {formatAllergies} from '../../entities/allergies';
 import type {DinnerEvent} from '../../entities/event';
 import type {Ticket} from '../../entities/ticket';
 import {useCallable} from '../../hooks/useAction';
-import {useAttendeeNames} from '../../hooks/useAttendeeNames';
+import {useAttendeePreview} from '../../hooks/useAttendeePreview';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useNavigation} from '../../hooks/useNavigation';
 import {getFirstName} from '../../utils/formatText';
@@ -21,7 +21,7 @@ export function AttendeesRow({event, hasEnded}: {event: DinnerEvent; hasEnded: b
             isCompact
             icon="account-multiple-outline"
             title={`${event.seatsSold} ${hasEnded ? 'at the table' : 'going'}`}
-            subtitle={useAttendeeNames(event)}
+            subtitle={useAttendeePreview(event).names}
             onPress={() => navigation.open('Discover/Attendees', {eventId: event.id})}
         />
     );

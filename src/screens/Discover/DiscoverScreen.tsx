@@ -14,12 +14,11 @@ import {getClubDate} from '../../entities/time';
 import {isActiveMember} from '../../entities/user';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
+import {useOfflineTickets} from '../../hooks/useOfflineTickets';
 import {useQuery} from '../../hooks/useQuery';
 import {useSavedEvents} from '../../hooks/useSavedEvents';
 import {useUser} from '../../hooks/useSession';
-import {useVenueCopies} from '../../hooks/useVenue';
 import {createDiscoverQuery} from '../../services/discover';
-import {createUpcomingTicketsQuery} from '../../services/tickets';
 import {formatMonthDay, formatTime} from '../../utils/formatDate';
 import {EventCard} from './EventCard';
 import {FilterBar} from './FilterBar';
@@ -64,9 +63,8 @@ export function DiscoverScreen(): ReactElement {
     const source = createDiscoverQuery(filters);
     const query = useQuery(source);
     const saved = useSavedEvents();
-    // Discover is the first tab, so its listener also prepares tickets and venues for use offline.
-    const {data: tickets} = useQuery(isMember ? createUpcomingTicketsQuery() : null, {isOptional: true});
-    useVenueCopies(tickets);
+    // Discover is the first tab and stays mounted, so the offline copies are kept from here.
+    const tickets = useOfflineTickets();
 
     const actions = (
         <Row style={styles.actions}>
@@ -100,11 +98,9 @@ export function DiscoverScreen(): ReactElement {
                 renderItem={event => (
                     <EventCard
                         event={event}
-                        isGoing={
-                            tickets?.some(({eventId, status}) => eventId === event.id && status === 'paid') ?? false
-                        }
+                        isGoing={tickets.some(ticket => ticket.eventId === event.id)}
                         isSaved={saved.eventIds.includes(event.id)}
-                        onToggleSaved={saved.toggleSaved}
+                        onSavedChange={saved.setSaved}
                     />
                 )}
                 separator="large"

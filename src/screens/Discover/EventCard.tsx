@@ -25,7 +25,7 @@ interface EventCardProps {
     isGoing: boolean;
     isSaved: boolean;
     /** Null hides the save button. */
-    onToggleSaved: ((event: DinnerEvent) => void) | null;
+    onSavedChange: ((event: DinnerEvent, isSaved: boolean) => void) | null;
 }
 
 function CoverBadge({label, color}: {label: string; color: ColorName}): ReactElement {
@@ -45,7 +45,7 @@ export const EventCard = memo(function DiscoverEventCard({
     event,
     isGoing,
     isSaved,
-    onToggleSaved,
+    onSavedChange,
 }: EventCardProps): ReactElement {
     const client = useClient();
     const navigation = useNavigation();
@@ -93,9 +93,9 @@ export const EventCard = memo(function DiscoverEventCard({
                     </Row>
                 </Column>
             </Touchable>
-            {onToggleSaved && (
+            {onSavedChange && (
                 <View style={styles.save}>
-                    <SaveButton event={event} isSaved={isSaved} variant="floating" onToggle={onToggleSaved} />
+                    <SaveButton event={event} isSaved={isSaved} variant="floating" onChange={onSavedChange} />
                 </View>
             )}
         </View>

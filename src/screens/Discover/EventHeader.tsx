@@ -32,7 +32,7 @@ export function BackHeader(): ReactElement {
 export function EventHeader({event, isSolid}: {event: DinnerEvent; isSolid: boolean}): ReactElement {
     const styles = useStyles();
     const {close} = useNavigation();
-    const {eventIds, toggleSaved} = useSavedEvents();
+    const {eventIds, setSaved} = useSavedEvents();
     const shareSheet = useDisclosure();
     const variant = isSolid ? 'plain' : 'floating';
     const fadeStyle = useAnimatedStyle(() => ({opacity: withTiming(isSolid ? 1 : 0, {duration: MOTION_MS.fast})}));
@@ -52,12 +52,12 @@ export function EventHeader({event, isSolid}: {event: DinnerEvent; isSolid: bool
                 {isEventShareable(event) && (
                     <IconButton variant={variant} icon="export-variant" label="Share" onPress={shareSheet.open} />
                 )}
-                {toggleSaved && isEventShareable(event) && (
+                {setSaved && isEventShareable(event) && (
                     <SaveButton
                         event={event}
                         isSaved={eventIds.includes(event.id)}
                         variant={variant}
-                        onToggle={toggleSaved}
+                        onChange={setSaved}
                     />
                 )}
             </Row>

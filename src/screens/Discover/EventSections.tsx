@@ -10,17 +10,17 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {getValidCertificationTypes} from '../../entities/certification';
-import type {Chef} from '../../entities/chef';
+import {formatAverageRating, type Chef} from '../../entities/chef';
 import type {DinnerEvent} from '../../entities/event';
 import {hasEventEnded} from '../../entities/ticket';
 import {findTownCenter} from '../../entities/townCenter';
 import {isActiveMember} from '../../entities/user';
+import {useAttendeePreview} from '../../hooks/useAttendeePreview';
 import {usePlatform} from '../../hooks/useClient';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
 import {useUser} from '../../hooks/useSession';
-import {useAttendeeNames} from '../../hooks/useAttendeeNames';
 import {createChefQuery} from '../../services/coreQueries';
 import {RADIUS} from '../../styles/tokens';
 import {formatArea, formatCount, joinDetails} from '../../utils/formatText';
@@ -29,7 +29,7 @@ const AREA_RADIUS_METERS = 3000;
 
 function ChefCredentials({chef}: {chef: Chef}): ReactElement {
     const certificateCount = getValidCertificationTypes(chef.certifications, useNow()).length;
-    const rating = (chef.ratingSum / chef.reviewCount).toFixed(1);
+    const rating = formatAverageRating(chef);
     return (
         <Row gap={4}>
             {certificateCount > 0 && <Icon name="check-decagram" size={16} color="primary" />}
@@ -37,7 +37,7 @@ function ChefCredentials({chef}: {chef: Chef}): ReactElement {
                 <Text variant="secondary">
                     {joinDetails(
                         certificateCount > 0 && formatCount(certificateCount, 'certificate'),
-                        chef.reviewCount > 0 && `${rating} from ${formatCount(chef.reviewCount, 'review')}`,
+                        rating && `${rating} from ${formatCount(chef.reviewCount, 'review')}`,
                     )}
                 </Text>
             </Column>
@@ -47,14 +47,13 @@ function ChefCredentials({chef}: {chef: Chef}): ReactElement {
 
 export function ChefSection({event}: {event: DinnerEvent}): ReactElement {
     const navigation = useNavigation();
-    const isMember = isActiveMember(useUser());
     const {data: chef} = useQuery(createChefQuery(event.chefId), {isOptional: true});
     return (
         <ListRow
             leading={<Avatar name={event.chefName} photoId={chef?.photoId} />}
             title={`Cooked by ${event.chefName}`}
             subtitle={chef && <ChefCredentials chef={chef} />}
-            onPress={isMember ? () => navigation.open('Chefs/Kitchen', {chefId: event.chefId}) : undefined}
+            onPress={() => navigation.open('Chefs/Kitchen', {chefId: event.chefId})}
         />
     );
 }
@@ -64,7 +63,7 @@ export function AttendeesSection({event}: {event: DinnerEvent}): ReactElement {
     const navigation = useNavigation();
     const isMember = isActiveMember(useUser());
     const hasEnded = hasEventEnded(event, useNow());
-    const names = useAttendeeNames(event);
+    const {names, initials} = useAttendeePreview(event);
     const count = hasEnded ? formatCount(event.seatsSold, 'guest') : `${event.seatsSold} going`;
     const content = (
         <Row gap={12} style={styles.attendees}>
@@ -72,7 +71,7 @@ export function AttendeesSection({event}: {event: DinnerEvent}): ReactElement {
                 <Text variant="heading">{hasEnded ? 'Who came' : 'Who’s coming'}</Text>
                 <Text variant="secondary">{event.seatsSold > 0 ? joinDetails(count, names) : 'No one yet'}</Text>
             </Column>
-            <AvatarStack initials={event.attendeeInitials} totalCount={event.seatsSold} />
+            <AvatarStack initials={initials} totalCount={event.seatsSold} />
         </Row>
     );
     return isMember && event.seatsSold > 0 ? (
@@ -90,7 +89,7 @@ export function MenuSection({event}: {event: DinnerEvent}): ReactElement {
                 <>
                     <MenuCard menu={event.menu} allergens={allergens} />
                     <Text variant="secondary">
-                        A dish without a tag may still contain allergens. Tell the chef on your ticket if anyone in your
+                        A dish without a tag may still contain allergens. Tell the chef at checkout if anyone in your
                         party has a food allergy.
                     </Text>
                 </>

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip, toOptions} from '../../components/Chip';
-import {OptionSheet} from '../../components/OptionSheet';
+import {DISMISSAL_DELAY_MS, OptionSheet} from '../../components/OptionSheet';
 import {STATE_NAMES} from '../../entities/address';
 import type {DatePreset, DiscoverFilters} from '../../entities/discoverFilters';
 import {DINING_STYLE_LABELS} from '../../entities/menu';
@@ -10,7 +10,6 @@ import {usePlatform} from '../../hooks/useClient';
 import {useNow} from '../../hooks/useNow';
 import {SCREEN_PADDING} from '../../styles/tokens';
 import {formatShortDate} from '../../utils/formatDate';
-import {SHEET_DISMISSAL_MS} from './sheetDismissal';
 
 const DATE_LABELS: Record<DatePreset, string> = {weekend: 'This weekend', week: 'Next 7 days', month: 'Next 30 days'};
 const DATE_OPTIONS = [
@@ -48,7 +47,7 @@ export function FilterBar({filters, onChange}: FilterBarProps): ReactElement {
 
     function selectDate(option: DatePreset | 'day' | null): void {
         if (option === 'day') {
-            setTimeout(() => setOpenPicker('day'), SHEET_DISMISSAL_MS);
+            setTimeout(() => setOpenPicker('day'), DISMISSAL_DELAY_MS);
         } else {
             onChange({...filters, date: option});
         }

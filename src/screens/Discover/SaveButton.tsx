@@ -6,16 +6,16 @@ interface SaveButtonProps {
     event: DinnerEvent;
     isSaved: boolean;
     variant: 'plain' | 'floating';
-    onToggle(event: DinnerEvent): void;
+    onChange(event: DinnerEvent, isSaved: boolean): void;
 }
 
-export function SaveButton({event, isSaved, variant, onToggle}: SaveButtonProps): ReactElement {
+export function SaveButton({event, isSaved, variant, onChange}: SaveButtonProps): ReactElement {
     return (
         <IconButton
             variant={variant}
             icon={isSaved ? 'bookmark' : 'bookmark-outline'}
             label={isSaved ? `Remove ${event.title} from Saved` : `Save ${event.title}`}
-            onPress={() => onToggle(event)}
+            onPress={() => onChange(event, !isSaved)}
         />
     );
 }

@@ -4,6 +4,7 @@ import {Logo} from '../../components/artwork/Logo';
 import {CoverImage} from '../../components/CoverImage';
 import type {IconName} from '../../components/Icon';
 import {IconTile} from '../../components/ListRow';
+import {DISMISSAL_DELAY_MS} from '../../components/OptionSheet';
 import {Sheet, type SheetProps} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -16,7 +17,6 @@ import {useNavigation} from '../../hooks/useNavigation';
 import type {ShareRequest} from '../../platform/ShareService';
 import {createStylesHook} from '../../styles/theme';
 import {RADIUS} from '../../styles/tokens';
-import {SHEET_DISMISSAL_MS} from './sheetDismissal';
 
 /** A private dinner cannot be shared, and one that is not published has no page. */
 export function isEventShareable(event: DinnerEvent): boolean {
@@ -49,7 +49,7 @@ export function ShareSheet({
         // The link still previews without the tile, so a failed capture does not stop the share.
         const imageUri = tile.current && (await share.captureView(tile.current).catch(crashReporter.captureError));
         onClose();
-        await new Promise(resolve => setTimeout(resolve, SHEET_DISMISSAL_MS));
+        await new Promise(resolve => setTimeout(resolve, DISMISSAL_DELAY_MS));
         const message = `Join me at ${event.title} on Tableleaf: ${link}`;
         await share
             .share({channel, title: event.title, message, imageUri: imageUri || undefined})
