@@ -93,12 +93,13 @@ describe('a tapped notification', () => {
 });
 
 describe('the device', () => {
-    it('shows each new notification once, and none that is old or muted', async () => {
+    it('shows each new notification once, and none that is old, muted or already scheduled', async () => {
         await createMember(server, {id: 'dana', mutedPushTopics: ['mealPrep', 'account']});
         await createNotification('old', {createdAt: Date.now() - MINUTE_MS});
         const app = await launchApp({userId: 'dana'});
         const listShownIds = () => app.device.getState().notifications.map(({id}) => id);
         await createNotification('muted', {topic: 'mealPrep'});
+        await createNotification('scheduled', {topic: 'reminders', route: 'event/supper'});
         await createNotification('message');
         await waitFor(() => expect(listShownIds()).toEqual(['message']));
 

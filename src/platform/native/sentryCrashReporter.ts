@@ -1,10 +1,10 @@
-import * as Sentry from '@sentry/react-native';
+import {captureException, init, setUser, type Breadcrumb, type ErrorEvent} from '@sentry/react-native';
 import type {CrashReporter} from '../CrashReporter';
 
 /** Email addresses and US phone numbers, which a library's error message may quote. */
 const IDENTIFIER_PATTERN = /[\w.+-]+@[\w-]+\.[\w.-]+|(\+1[ .-]?)?\(?\b\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}\b|\+1\d{10}\b/g;
 
-function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function redactEvent(event: ErrorEvent): ErrorEvent {
     event.exception?.values?.forEach(exception => {
         exception.value = exception.value?.replace(IDENTIFIER_PATTERN, '[redacted]');
     });
@@ -12,7 +12,7 @@ function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
 }
 
 /** Console output and the query of a URL can hold what a member typed. */
-function redactBreadcrumb(breadcrumb: Sentry.Breadcrumb): Sentry.Breadcrumb | null {
+function redactBreadcrumb(breadcrumb: Breadcrumb): Breadcrumb | null {
     if (breadcrumb.category === 'console') {
         return null;
     }
@@ -26,9 +26,8 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
         return {start: () => undefined, setUserId: () => undefined, captureError: error => console.error(error)};
     }
     return {
-        start: () =>
-            Sentry.init({dsn, sendDefaultPii: false, beforeSend: redactEvent, beforeBreadcrumb: redactBreadcrumb}),
-        setUserId: id => Sentry.setUser(id ? {id} : null),
-        captureError: error => void Sentry.captureException(error),
+        start: () => init({dsn, sendDefaultPii: false, beforeSend: redactEvent, beforeBreadcrumb: redactBreadcrumb}),
+        setUserId: id => setUser(id ? {id} : null),
+        captureError: error => void captureException(error),
     };
 }

@@ -9,6 +9,7 @@ import {Section} from '../../components/Section';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {SwitchRow} from '../../components/SelectionRows';
 import {Text} from '../../components/Text';
+import {formatIdentifier} from '../../entities/identifier';
 import {SMS_TOPICS} from '../../entities/notification';
 import {useAction} from '../../hooks/useAction';
 import {usePlatform} from '../../hooks/useClient';
@@ -85,7 +86,7 @@ function SmsSettings(): ReactElement {
     }
     return (
         <>
-            <Section title="By text" description={`Sent to your number ending in ${phone.slice(-4)}`}>
+            <Section title="By text" description={`Sent to ${formatIdentifier(phone)}`}>
                 <DividedList isCard>
                     <SwitchRow
                         title="Text messages"

@@ -5,8 +5,8 @@ import {observeQuery} from '../query/observeQuery';
 import {createUnreadNotificationsQuery} from './inbox';
 
 /** `watchReminders` schedules these on the device, so showing the server's copy would repeat them. */
-function isTicketReminder({topic, route}: Notification): boolean {
-    return topic === 'reminders' && Boolean(route?.startsWith('ticket/'));
+function isDinnerReminder({topic, route}: Notification): boolean {
+    return topic === 'reminders' && Boolean(route?.startsWith('event/'));
 }
 
 /** Shows each notification that `userId` gets from now on, once. Earlier ones are counted on the inbox button. */
@@ -31,7 +31,7 @@ export function watchInbox(client: Client, userId: string): Unsubscribe {
         const mutedTopics = client.session.getState().user?.mutedPushTopics ?? [];
         for (const notification of data.filter(isNew).reverse()) {
             handledIds.add(notification.id);
-            if (!isTopicMuted(notification.topic, mutedTopics) && !isTicketReminder(notification)) {
+            if (!isTopicMuted(notification.topic, mutedTopics) && !isDinnerReminder(notification)) {
                 showNotification(notification).catch(crashReporter.captureError);
             }
         }

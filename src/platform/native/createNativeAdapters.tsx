@@ -13,7 +13,7 @@ import {createSentryCrashReporter} from './sentryCrashReporter';
 
 type NativeAdapters = Omit<Platform, 'backend' | 'supportEmail' | 'paymentSheet' | 'billing'>;
 
-/** What the debug and release builds share. Metro's inline requires load each library when it is first called. */
+/** What the debug and release builds share. */
 export function createNativeAdapters(sentryDsn?: string): NativeAdapters {
     return {
         navigator: createNativeNavigator(),
@@ -21,11 +21,16 @@ export function createNativeAdapters(sentryDsn?: string): NativeAdapters {
         connectivity: nativeConnectivity,
         links: nativeLinks,
         push: createNotifeePushService(),
-        contacts: nativeContacts,
-        calendar: nativeCalendar,
-        share: nativeShare,
-        imagePicker: nativeImagePicker,
-        AreaMap: NativeAreaMap,
-        DateTimePicker: NativeDateTimePicker,
+        // Metro loads a named import at its first use, so these wrappers keep their libraries out of the launch.
+        contacts: {listContacts: () => nativeContacts.listContacts()},
+        calendar: {addEntry: entry => nativeCalendar.addEntry(entry)},
+        share: {
+            share: request => nativeShare.share(request),
+            copyText: text => nativeShare.copyText(text),
+            captureView: view => nativeShare.captureView(view),
+        },
+        imagePicker: {pickImage: request => nativeImagePicker.pickImage(request)},
+        AreaMap: props => <NativeAreaMap {...props} />,
+        DateTimePicker: props => <NativeDateTimePicker {...props} />,
     };
 }
