@@ -1,7 +1,8 @@
 import {z} from 'zod';
+import {stateSchema} from './address';
 import {coverSchema} from './cover';
+import {centsSchema, idSchema, instantSchema} from './fields';
 import {isPastCutoff} from './proposal';
-import {idSchema, instantSchema} from './fields';
 
 /** Crockford's base 32, which omits the letters that look like digits. */
 export const INVITATION_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -16,9 +17,12 @@ export const invitationSchema = z.object({
     eventId: idSchema,
     hostId: idSchema,
     hostName: z.string(),
+    chefName: z.string(),
     title: z.string(),
     cover: coverSchema,
     startsAt: instantSchema,
+    city: z.string(),
+    state: stateSchema,
     /** The name and email that the host entered. `name` can be empty. */
     name: z.string(),
     email: z.string(),
@@ -26,11 +30,13 @@ export const invitationSchema = z.object({
     recipient: z.string(),
     guestId: idSchema.nullable(),
     guestName: z.string().nullable(),
-    /** The HMAC of the code that was sent last. */
-    codeHash: z.string(),
+    /** The HMAC of the code that was sent last. Null if the email belongs to a member, who needs no code. */
+    codeHash: z.string().nullable(),
     /** `joined` has a $0 ticket if `isHostPaid`, and otherwise has accepted but not paid. */
     status: z.enum(['sent', 'joined', 'paid', 'declined', 'expired', 'removed', 'cancelled']),
     isHostPaid: z.boolean(),
+    /** The guest's share, net of refunds for a lower price. */
+    paidCents: centsSchema,
     isPaymentProcessing: z.boolean(),
     expiresAt: instantSchema,
     createdAt: instantSchema,

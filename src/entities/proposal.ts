@@ -7,7 +7,7 @@ import {MAX_COURSE_COUNT, menuContentSchema} from './menu';
 import {priceCentsSchema} from './money';
 import {DAY_MS} from './time';
 
-export const MAX_BOOKING_LEAD_MS = 365 * DAY_MS;
+const MAX_BOOKING_LEAD_MS = 365 * DAY_MS;
 
 export const fundingPlanSchema = z.enum(['hostPays', 'split']);
 export type FundingPlan = z.infer<typeof fundingPlanSchema>;
@@ -136,6 +136,19 @@ export function isBookingConfirmed(proposal: Proposal): boolean {
     return proposal.status === 'accepted' && proposal.depositPaid;
 }
 
+export function getRequiredCertificationCount(visibility: Visibility): 1 | 4 {
+    return visibility === 'public' ? 4 : 1;
+}
+
+export function isBookableTime(startsAt: number, now: number): boolean {
+    return startsAt > now && startsAt <= now + MAX_BOOKING_LEAD_MS;
+}
+
+/** A deposit that is paid, or on its way, keeps its amount. */
+export function isDepositLocked({depositPaid, depositStatus}: Proposal): boolean {
+    return depositPaid || depositStatus === 'processing';
+}
+
 export function isPastCutoff({startsAt}: {startsAt: number}, now: number): boolean {
     return now >= getEventCutoff(startsAt);
 }
@@ -166,7 +179,7 @@ export function getTotalCents({pricePerSeatCents, guestCount}: Omit<Terms, 'depo
     return pricePerSeatCents * guestCount;
 }
 
-export function needsReacceptance(current: Terms, revised: Terms): boolean {
+export function needsReacceptance(current: Terms, revised: Omit<Terms, 'depositCents'>): boolean {
     return revised.pricePerSeatCents > current.pricePerSeatCents || getTotalCents(revised) > getTotalCents(current);
 }
 
@@ -199,4 +212,8 @@ export function calculateBookingCancellation(proposal: Proposal, party: Party, n
         hostChargeCents: Math.max(0, retainedCents - proposal.hostPaymentsCents),
         retainedCents,
     };
+}
+
+export function getHostTicketId(proposalId: string): string {
+    return `host-${proposalId}`;
 }

@@ -1,3 +1,242 @@
+import {advanceBookings} from '../../../functions/src/proposals/advanceBookings';
+import {addDays, DAY_MS, getClubDate, HOUR_MS} from '../../../src/entities/time';
+import type {PhonePage} from '../../browser/PhonePage';
+import {DECLINED_CARD} from '../../functions/fakePaymentGateway';
+import {
+    createAcceptedBooking,
+    createConfirmedBooking,
+    createSentProposal,
+    SAMPLE_TERMS,
+    startDeposit,
+} from '../../seed/bookingBuilders';
+import {createContextAt} from '../../seed/seedContext';
 import type {Scene} from '../scene';
 
-export const proposalsScenes: Scene[] = [];
+const PARTIES = {hostId: 'dana', chefId: 'ines', menuId: 'littlenecks-menu'};
+
+async function openBooking(phone: PhonePage, proposalId: string): Promise<void> {
+    await phone.open('Proposals/Detail', {proposalId});
+    await phone.waitForText('The menu');
+}
+
+async function openPrivateBookings(phone: PhonePage): Promise<void> {
+    await phone.tapTab('Bookings');
+    await phone.tap('Private');
+}
+
+async function openGuestList(phone: PhonePage): Promise<void> {
+    await phone.open('Proposals/GuestList', {proposalId: 'danasbookclub'});
+    await phone.waitForText('Your table');
+}
+
+async function fillDinnerStep(phone: PhonePage): Promise<void> {
+    await phone.fill('Name of the dinner', 'Spring Supper');
+    await phone.tap('Date: Choose');
+    await phone.fill('YYYY-MM-DD', addDays(getClubDate(Date.now()), 21));
+    await phone.tap('Set');
+}
+
+async function fillBriefStep(phone: PhonePage): Promise<void> {
+    await phone.open('Proposals/Request', {});
+    await phone.tap('Birthday');
+    await phone.tap('Seafood');
+    await phone.fill('Budget per seat', '90');
+}
+
+function createDetailScene(name: string, userId: string, prepare: NonNullable<Scene['prepare']>): Scene {
+    return {name, route: 'Proposals/Detail', userId, prepare};
+}
+
+const listScenes: Scene[] = [
+    {name: 'list', route: 'Bookings/List', userId: 'dana', prepare: openPrivateBookings},
+    {name: 'list-empty', route: 'Bookings/List', userId: 'nora', prepare: openPrivateBookings},
+    {
+        name: 'chef-list',
+        route: 'Work/Home',
+        userId: 'ines',
+        async prepare(phone) {
+            await phone.tapTab('Work');
+            await phone.tap('Proposals');
+        },
+    },
+];
+
+const requestScenes: Scene[] = [
+    {name: 'request-brief', route: 'Proposals/Request', userId: 'dana', prepare: fillBriefStep},
+    {
+        name: 'request-dinner',
+        route: 'Proposals/Request',
+        userId: 'dana',
+        async prepare(phone) {
+            await fillBriefStep(phone);
+            await phone.tap('Continue');
+            await phone.tap(/Inês Medeiros/);
+            await phone.tap('Continue');
+            await phone.waitForText('Choose a date.');
+        },
+    },
+    {
+        name: 'request-funding',
+        route: 'Proposals/Request',
+        userId: 'dana',
+        async prepare(phone) {
+            await phone.open('Proposals/Request', {chefId: 'ines', menuId: 'littlenecks-menu'});
+            await fillDinnerStep(phone);
+            await phone.tap('Continue');
+            await phone.waitForText('We filled in your home address.');
+            await phone.tap('Continue');
+            await phone.tap('Guests split');
+            await phone.waitForText('Littlenecks');
+        },
+    },
+];
+
+const depositScenes: Scene[] = [
+    createDetailScene('deposit-unpaid', 'dana', phone => openBooking(phone, 'danas40th')),
+    createDetailScene('deposit-consent', 'dana', async phone => {
+        await openBooking(phone, 'danas40th');
+        await phone.tap('Pay $250 deposit');
+    }),
+    createDetailScene('deposit-failed', 'dana', async (phone, server) => {
+        const booking = await createAcceptedBooking(server, PARTIES);
+        await server.pay('dana', await startDeposit(server, booking), 'decline');
+        await openBooking(phone, booking.id);
+    }),
+    createDetailScene('deposit-processing', 'dana', async (phone, server) => {
+        const booking = await createAcceptedBooking(server, PARTIES);
+        await server.pay('dana', await startDeposit(server, booking), 'process');
+        await openBooking(phone, booking.id);
+    }),
+    createDetailScene('deposit-paid', 'dana', phone => openBooking(phone, 'danasbookclub')),
+    createDetailScene('deposit-refunded', 'dana', async (phone, server) => {
+        const {id: proposalId} = await createConfirmedBooking(server, PARTIES);
+        const reason = 'I’m so sorry. I’ve broken my wrist.';
+        await server.call('ines', 'cancelBooking', {proposalId, reason, expectedRetainedCents: 0});
+        await openBooking(phone, proposalId);
+    }),
+];
+
+const detailScenes: Scene[] = [
+    createDetailScene('costs', 'dana', async phone => {
+        await openBooking(phone, 'danasbookclub');
+        await phone.waitForText('Receipts');
+        await phone.scrollToText('Details');
+    }),
+    createDetailScene('proposal-menu', 'dana', async phone => {
+        await openBooking(phone, 'danasanniversary');
+        await phone.scrollToText('To finish');
+    }),
+    createDetailScene('revision', 'dana', async (phone, server) => {
+        const {id: proposalId} = await createConfirmedBooking(server, PARTIES);
+        await server.call('ines', 'reviseBookingTerms', {
+            proposalId,
+            terms: {...SAMPLE_TERMS, pricePerSeatCents: 9500},
+        });
+        await openBooking(phone, proposalId);
+    }),
+    createDetailScene('balance-due', 'dana', async (phone, server) => {
+        const now = server.clock.now();
+        const {id} = await createConfirmedBooking(createContextAt(server, now - 8 * DAY_MS), PARTIES);
+        await server.paymentGateway.setSavedCard('dana', DECLINED_CARD);
+        await advanceBookings(server);
+        await openBooking(phone, id);
+    }),
+    createDetailScene('late-terms-offline', 'dana', async (phone, server) => {
+        const {id} = await createSentProposal(server, {
+            ...PARTIES,
+            startsAt: server.clock.now() + 50 * HOUR_MS,
+            offer: {terms: {...SAMPLE_TERMS, depositCents: 102_000}},
+        });
+        await openBooking(phone, id);
+        await phone.setDevice({isOnline: false});
+    }),
+    createDetailScene('cancel', 'dana', async phone => {
+        await openBooking(phone, 'danasbookclub');
+        await phone.tap('Cancel booking');
+    }),
+    createDetailScene('gone', 'dana', phone => phone.open('Proposals/Detail', {proposalId: 'missing'})),
+    createDetailScene('chef-request', 'ines', phone => openBooking(phone, 'marcusrequest')),
+];
+
+const editorScenes: Scene[] = [
+    {
+        name: 'editor',
+        route: 'Proposals/Editor',
+        userId: 'ines',
+        async prepare(phone) {
+            await phone.open('Proposals/Editor', {proposalId: 'junrequest'});
+            await phone.fill('Deposit', '300');
+        },
+    },
+    {
+        name: 'editor-revision',
+        route: 'Proposals/Editor',
+        userId: 'ines',
+        async prepare(phone) {
+            await phone.open('Proposals/Editor', {proposalId: 'danasbookclub'});
+            await phone.fill('Price per seat', '82.50');
+        },
+    },
+    {
+        name: 'new-proposal',
+        route: 'Proposals/New',
+        userId: 'ines',
+        async prepare(phone) {
+            await phone.open('Proposals/New');
+            await phone.tap(/Dana Kim/);
+            await fillDinnerStep(phone);
+        },
+    },
+];
+
+const guestScenes: Scene[] = [
+    {
+        name: 'guests-invite',
+        route: 'Proposals/GuestList',
+        userId: 'dana',
+        async prepare(phone) {
+            await openGuestList(phone);
+            await phone.fill('Email addresses', 'Ann Lindqvist <ann@example.com>; jun@example.com, bo@');
+            await phone.tap('Add');
+        },
+    },
+    {
+        name: 'guests-tracker',
+        route: 'Proposals/GuestList',
+        userId: 'dana',
+        async prepare(phone) {
+            await openGuestList(phone);
+            await phone.scrollToText('Aisha Rahman');
+        },
+    },
+    {
+        name: 'invitation',
+        route: 'Proposals/Invitation',
+        userId: 'marcus',
+        async prepare(phone) {
+            await openPrivateBookings(phone);
+            await phone.tap(/Book Club Turns Ten/);
+            await phone.waitForText('Your share is $75');
+        },
+    },
+    {
+        name: 'enter-code',
+        route: 'Proposals/EnterCode',
+        userId: 'nora',
+        async prepare(phone) {
+            await phone.open('Proposals/EnterCode');
+            await phone.fill('Invitation code', '7KQ2M-9XH4T');
+            await phone.tap('Open invitation');
+            await phone.waitForText('We don’t recognize that code');
+        },
+    },
+];
+
+export const proposalsScenes = [
+    ...listScenes,
+    ...requestScenes,
+    ...editorScenes,
+    ...guestScenes,
+    ...depositScenes,
+    ...detailScenes,
+];

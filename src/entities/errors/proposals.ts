@@ -17,7 +17,6 @@ export const proposalsErrors = defineErrors({
     'proposal-own-kitchen': 'You can’t book yourself. Choose another chef.',
     'proposal-host-unavailable': 'You can start a proposal only for a current member who has booked you before.',
     'proposal-menu-unavailable': 'That menu is no longer available. Choose another.',
-    'proposal-menu-empty': 'That menu has no dishes yet. Add one first.',
     'proposal-menu-locked': 'The menu locks 72 hours before the dinner.',
     'proposal-public-needs-split': 'A dinner can be public only when the guests split the cost.',
     'proposal-late-terms': 'Inside 72 hours a dinner is private, and the host pays the whole total up front.',

@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../../components/Button';
+import {DividedList} from '../../../components/Card';
+import {ListRow} from '../../../components/ListRow';
+import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
+import type {Payment, PaymentPurpose} from '../../../entities/payment';
+import {useQuery} from '../../../hooks/useQuery';
+import {createBookingPaymentsQuery} from '../../../services/proposals';
+import {formatMonthDay} from '../../../utils/formatDate';
+import {formatCents} from '../../../utils/formatMoney';
+import {joinDetails} from '../../../utils/formatText';
+import type {BookingView} from './bookingView';
+
+const PURPOSE_LABELS: Partial<Record<PaymentPurpose, string>> = {
+    deposit: 'Deposit',
+    balance: 'Balance',
+    share: 'Guest’s share',
+};
+
+function ReceiptRow({payment, showsCard}: {payment: Payment; showsCard: boolean}): ReactElement {
+    const {card, kind, amountCents} = payment;
+    const label = PURPOSE_LABELS[payment.purpose] ?? 'Ticket';
+    const isRefund = kind === 'refund';
+    return (
+        <ListRow
+            icon={isRefund ? 'arrow-u-left-top' : 'receipt-text-outline'}
+            title={isRefund ? `${label} refund` : label}
+            subtitle={joinDetails(
+                formatMonthDay(payment.createdAt),
+                showsCard && card && `${card.brand} •••• ${card.last4}`,
+            )}
+            trailing={<Text variant="label">{formatCents(isRefund ? -amountCents : amountCents)}</Text>}
+        />
+    );
+}
+
+export function ReceiptsSection({proposal, party}: BookingView): ReactElement | null {
+    const source = proposal.depositPaymentId ? createBookingPaymentsQuery(proposal.id, party) : null;
+    const {data: payments, hasMore, loadMore} = useQuery(source, {isOptional: true});
+    if (!payments?.length) {
+        return null;
+    }
+    return (
+        <Section title="Receipts">
+            <DividedList isCard>
+                {payments.map(payment => (
+                    <ReceiptRow key={payment.id} payment={payment} showsCard={party === 'host'} />
+                ))}
+            </DividedList>
+            {hasMore && <Button variant="text" label="Show earlier receipts" onPress={loadMore} />}
+        </Section>
+    );
+}
