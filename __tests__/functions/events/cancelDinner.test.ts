@@ -4,6 +4,8 @@ import {NO_ALLERGIES} from '../../../src/entities/allergies';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 import {createEventsFixture, CUTOFF, END, type EventsFixture} from './eventsFixture';
 
+jest.mock('firebase-functions/logger', () => ({...jest.requireActual('firebase-functions/logger'), error: jest.fn()}));
+
 let server: TestServer;
 let fixture: EventsFixture;
 let eventId: string;

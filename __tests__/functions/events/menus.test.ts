@@ -26,6 +26,14 @@ describe('saveMenu', () => {
         expect(await fixture.getLines(menu.id)).toEqual({chicken: [{ingredientId: 'lemon', qty: 2, unit: 'each'}]});
     });
 
+    it('drops a line whose ingredient is no longer in the pantry', async () => {
+        const lines = {chicken: [...CHICKEN_LINES.chicken, {ingredientId: 'deleted', qty: 1, unit: 'lb'}]};
+
+        const menu = await createDraftMenu(server, 'chef', {lines});
+
+        expect(await fixture.getLines(menu.id)).toEqual({chicken: [{ingredientId: 'lemon', qty: 2, unit: 'each'}]});
+    });
+
     it('refuses a member who is not a chef', async () => {
         await expect(createDraftMenu(server, 'dana')).rejects.toMatchObject({code: 'chef-required'});
     });
