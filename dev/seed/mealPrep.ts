@@ -75,7 +75,8 @@ async function seedRequests(context: SeedContext, people: People, plan: MealPrep
 async function seedActivity(context: SeedContext, people: People): Promise<void> {
     const now = context.clock.now();
     const at = (hourCount: number): SeedContext => createEarlierContext(context, hourCount * HOUR_MS);
-    const [, skippedOrder] = (await listOrders(context, 'marcusMeals')).filter(order => isOrderUnlocked(order, now));
+    // The third week lies outside Marcus's notice period.
+    const [, , skippedOrder] = (await listOrders(context, 'marcusMeals')).filter(order => isOrderUnlocked(order, now));
     const endsOn = getCancellationTerms(2, await listOrders(context, 'luciaMeals'), now)?.endsOn ?? '';
     await Promise.all([
         at(1).call('marcus', 'setMealOrderSkipped', {

@@ -150,6 +150,8 @@ export function getRefundCents(orders: MealPrepOrder[]): number {
 export interface CancellationTerms extends Cancellation {
     /** The orders of the notice period, skipped ones included. */
     orders: MealPrepOrder[];
+    /** Earlier than `endsOn` if the last week is skipped; null if every week is. */
+    lastDeliveryDate: string | null;
     /** What the notice period costs on top of what is already charged. */
     remainingCents: number;
 }
@@ -180,5 +182,6 @@ export function getCancellationTerms(
     const remainingCents = orders
         .filter(order => isBillable(order) && ['uncharged', 'unpaid'].includes(order.paymentStatus))
         .reduce((sum, order) => sum + order.amountCents, 0);
-    return {endsOn: lastOrder.deliveryDate, remainingWeeks, orders, remainingCents};
+    const lastDeliveryDate = orders.filter(isBillable).pop()?.deliveryDate ?? null;
+    return {endsOn: lastOrder.deliveryDate, remainingWeeks, orders, lastDeliveryDate, remainingCents};
 }

@@ -81,6 +81,19 @@ export function listScheduledOrders(transaction: Transaction, subscriptionId: st
     );
 }
 
+/** Copies the guest's details to every order that may still be cooked, because the planner reads them there. */
+export async function updateOpenOrders(
+    transaction: Transaction,
+    subscription: Subscription,
+    changes: Partial<Pick<MealPrepOrder, 'allergies' | 'guestName'>>,
+): Promise<void> {
+    const scheduledOrders = await listScheduledOrders(transaction, subscription.id);
+    const upcomingOrders = await loadUpcomingOrders(transaction, subscription);
+    for (const {id} of [...scheduledOrders, ...upcomingOrders]) {
+        await transaction.update(getMealPrepOrders(transaction).doc(id), changes);
+    }
+}
+
 /** Cancels `order` and returns the amount refunded. The charge handler refunds a charge that succeeds later. */
 export async function cancelOrder(transaction: Transaction, order: MealPrepOrder): Promise<number> {
     if (order.paymentId) {

@@ -6,9 +6,9 @@ import type {CallableHandler} from '../core/feature';
 import type {Transaction} from '../core/Transaction';
 import {addActivity} from './activity';
 import {assertStatus, changeAsGuest, updateSubscription} from './changeSubscription';
-import {getMealPrepOrders, getSubscriptionAddresses} from './collections';
+import {getSubscriptionAddresses} from './collections';
 import {notifyChef} from './notify';
-import {listScheduledOrders, loadUpcomingOrders} from './orderStore';
+import {updateOpenOrders} from './orderStore';
 
 interface ProfileUpdate {
     field: 'address' | 'allergies';
@@ -34,19 +34,6 @@ function reportUpdate(transaction: Transaction, subscription: Subscription, upda
     notifyChef(transaction, subscription, {title: `${getFirstName(subscription.guestName)} ${action}`, body: detail});
 }
 
-/** Copies `allergies` to every order that may still be cooked, because the planner reads them from the order. */
-async function updateOrderAllergies(
-    transaction: Transaction,
-    subscription: Subscription,
-    allergies: Allergies,
-): Promise<void> {
-    const scheduledOrders = await listScheduledOrders(transaction, subscription.id);
-    const upcomingOrders = await loadUpcomingOrders(transaction, subscription);
-    for (const {id} of [...scheduledOrders, ...upcomingOrders]) {
-        await transaction.update(getMealPrepOrders(transaction).doc(id), {allergies});
-    }
-}
-
 export const updateSubscriberDetails: CallableHandler<'updateSubscriberDetails'> = (
     context,
     {subscriptionId, address, allergies},
@@ -61,7 +48,7 @@ export const updateSubscriberDetails: CallableHandler<'updateSubscriberDetails'>
             reportUpdate(transaction, subscription, {field: 'address', action: 'has a new address', detail});
         }
         if (!isDeepStrictEqual(subscription.allergies, allergies)) {
-            await updateOrderAllergies(transaction, subscription, allergies);
+            await updateOpenOrders(transaction, subscription, {allergies});
             await updateSubscription(transaction, subscriptionId, {allergies});
             reportUpdate(transaction, subscription, describeAllergyChange(subscription.allergies, allergies));
         }

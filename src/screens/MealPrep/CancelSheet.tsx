@@ -7,6 +7,7 @@ import {Column} from '../../components/Stack';
 import {createMissingOrders, getCancellationTerms, type MealPrepOrder} from '../../entities/mealPrepOrder';
 import type {Subscription} from '../../entities/subscription';
 import {useCallable} from '../../hooks/useAction';
+import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {formatShortDate} from '../../utils/formatDate';
 import {formatCount, getFirstName} from '../../utils/formatText';
@@ -21,10 +22,19 @@ export interface SubscriptionSheetProps {
 }
 
 export function CancelSheet({subscription, orders, onClose}: SubscriptionSheetProps): ReactElement | null {
+    const navigation = useNavigation();
     const now = useNow();
     const cancel = useCallable('cancelSubscription');
     const {id: subscriptionId, chefName, noticeWeeks, mode} = subscription;
     const terms = getCancellationTerms(noticeWeeks, [...orders, ...createMissingOrders(subscription, now)], now);
+
+    async function confirmCancellation(endsOn: string): Promise<void> {
+        if (await cancel.run({subscriptionId, endsOn})) {
+            onClose();
+            navigation.showToast(`Your subscription ends ${formatShortDate(endsOn)}.`, 'positive');
+        }
+    }
+
     if (!terms) {
         return null;
     }
@@ -37,7 +47,7 @@ export function CancelSheet({subscription, orders, onClose}: SubscriptionSheetPr
             confirmLabel="Confirm cancellation"
             cancelLabel="Keep my meals"
             action={cancel}
-            onConfirm={async () => (await cancel.run({subscriptionId, endsOn: terms.endsOn})) && onClose()}>
+            onConfirm={() => confirmCancellation(terms.endsOn)}>
             <Notice
                 tone="warning"
                 icon="calendar-clock-outline"
@@ -45,7 +55,13 @@ export function CancelSheet({subscription, orders, onClose}: SubscriptionSheetPr
                 message={`${getFirstName(chefName)} asks for ${formatNotice(noticeWeeks)}. Skipped weeks count toward it and cost nothing.`}
             />
             <Column gap={8}>
-                <ValueRow label={`Last ${VISIT_NOUNS[mode]} date`} value={formatShortDate(terms.endsOn)} />
+                <ValueRow
+                    label={`Last ${VISIT_NOUNS[mode]}`}
+                    value={terms.lastDeliveryDate ? formatShortDate(terms.lastDeliveryDate) : 'None left'}
+                />
+                {terms.lastDeliveryDate !== terms.endsOn && (
+                    <ValueRow label="Ends" value={formatShortDate(terms.endsOn)} />
+                )}
                 <AmountRow isTotal label="Left to pay" cents={terms.remainingCents} />
             </Column>
             <DividedList>

@@ -13,6 +13,7 @@ import {createActivityFeedQuery, createStatusCountsQuery} from '../../services/m
 import {createOwnPlansQuery} from '../../services/mealPrep/planQueries';
 import {ActivityRow} from './ActivityRow';
 import {StatusGrid} from './StatusGrid';
+import {useEndedAddressCleanup} from './useEndedAddressCleanup';
 
 function EmptyFeed(): ReactElement {
     const navigation = useNavigation();
@@ -42,6 +43,7 @@ export function MealPrepDashboard(): ReactElement {
     const isOnline = useIsOnline();
     const counts = useQuery(createStatusCountsQuery());
     const activities = useQuery(createActivityFeedQuery());
+    useEndedAddressCleanup();
 
     function refreshDashboard(): void {
         counts.refresh();

@@ -14,7 +14,7 @@ import {formatOrderPayment, MODE_ICONS, VISIT_NOUNS} from './labels';
 export function NextOrderCard({order}: {order: MealPrepOrder}): ReactElement {
     const payment =
         order.paymentStatus === 'uncharged'
-            ? `${formatCents(order.amountCents)} charged on ${formatMonthDay(order.skipDeadline)}`
+            ? `${formatCents(order.amountCents)} to be charged ${formatMonthDay(order.skipDeadline)}`
             : formatOrderPayment(order);
     return (
         <Column gap={4} style={useStyles().card}>

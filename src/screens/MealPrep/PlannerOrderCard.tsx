@@ -89,6 +89,6 @@ export function PlannerOrderCard({order, today}: {order: MealPrepOrder; today: s
 
 const styles = StyleSheet.create({
     card: {paddingVertical: 8, paddingHorizontal: 14},
-    address: {minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6},
+    address: {minHeight: TOUCH_TARGET, paddingVertical: 6, flexDirection: 'row', alignItems: 'center', gap: 6},
     footer: {paddingBottom: 6},
 });

@@ -8,7 +8,7 @@ import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {getPlannerWeek, type DateRange} from '../../entities/mealPrepCalendar';
 import {ORDER_HORIZON_WEEKS} from '../../entities/mealPrepOrder';
-import {getClubDate} from '../../entities/time';
+import {getClubDate, toClubTime} from '../../entities/time';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
 import {createOverdueOrdersQuery, createPlannerQuery} from '../../services/mealPrep/orderQueries';
@@ -25,6 +25,13 @@ const WEEK_NAMES: Record<number, string> = {[-1]: 'Last week', 0: 'This week', 1
 
 function formatWeekName(weekOffset: number): string {
     return WEEK_NAMES[weekOffset] ?? (weekOffset > 0 ? `In ${weekOffset} weeks` : `${-weekOffset} weeks ago`);
+}
+
+/** "Jan 11 – 17" or "Jan 28 – Feb 3" */
+function formatWeekRange({firstDate, lastDate}: DateRange): string {
+    const lastDay = toClubTime(lastDate);
+    const isSameMonth = lastDay.hasSame(toClubTime(firstDate), 'month');
+    return `${formatMonthDay(firstDate)} – ${isSameMonth ? lastDay.day : formatMonthDay(lastDate)}`;
 }
 
 interface WeekPagerProps {
@@ -47,7 +54,7 @@ function WeekPager({week, weekOffset, onChange}: WeekPagerProps): ReactElement {
                     {formatWeekName(weekOffset)}
                 </Text>
                 <Text variant="heading" align="center" role="heading">
-                    {`${formatMonthDay(week.firstDate)} – ${formatMonthDay(week.lastDate)}`}
+                    {formatWeekRange(week)}
                 </Text>
             </Column>
             <IconButton
@@ -74,19 +81,23 @@ function GroupHeading({title, isOverdue, orderCount}: Extract<PlannerRow, {type:
     );
 }
 
-export function PlannerScreen(): ReactElement {
-    const today = getClubDate(useNow());
+function Planner({today}: {today: string}): ReactElement {
     const [weekOffset, setWeekOffset] = useState(0);
     const week = getPlannerWeek(today, weekOffset);
-    const orders = useQuery(createPlannerQuery(week));
-    const overdueOrders = useQuery(weekOffset === 0 ? createOverdueOrdersQuery(today) : null);
+    const orders = useQuery(createPlannerQuery(weekOffset));
+    const overdueOrders = useQuery(weekOffset === 0 ? createOverdueOrdersQuery() : null);
     const rows =
         orders.data &&
         createPlannerRows(
-            {orders: orders.data, hasMore: orders.hasMore},
+            {orders: orders.data.filter(order => order.deliveryDate >= week.firstDate), hasMore: orders.hasMore},
             {orders: overdueOrders.data ?? [], hasMore: overdueOrders.hasMore},
             today,
         );
+
+    function refreshOrders(): void {
+        orders.refresh();
+        overdueOrders.refresh();
+    }
 
     function loadMoreOrders(): void {
         orders.loadMore();
@@ -103,7 +114,12 @@ export function PlannerScreen(): ReactElement {
             header={<WeekPager week={week} weekOffset={weekOffset} onChange={setWeekOffset} />}>
             <QueryList
                 key={week.firstDate}
-                query={{...orders, loadMore: loadMoreOrders}}
+                query={{
+                    ...orders,
+                    error: orders.error ?? overdueOrders.error,
+                    refresh: refreshOrders,
+                    loadMore: loadMoreOrders,
+                }}
                 items={rows}
                 separator="small"
                 getItemType={row => row.type}
@@ -125,6 +141,12 @@ export function PlannerScreen(): ReactElement {
             />
         </Screen>
     );
+}
+
+export function PlannerScreen(): ReactElement {
+    const today = getClubDate(useNow());
+    // The key restarts the queries at midnight.
+    return <Planner key={today} today={today} />;
 }
 
 const styles = StyleSheet.create({

@@ -15,7 +15,7 @@ import {PlanCard} from './PlanCard';
 
 type ModeFilter = PlanMode | 'all';
 
-const FILTER_OPTIONS = toOptions<ModeFilter>({all: 'All', delivery: 'Delivered', home: 'At your home'});
+const FILTER_OPTIONS = toOptions<ModeFilter>({all: 'All', delivery: 'Delivered', home: 'At home'});
 
 export function PlansScreen(): ReactElement {
     const navigation = useNavigation();

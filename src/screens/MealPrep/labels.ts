@@ -5,7 +5,7 @@ import type {MealPrepOrder} from '../../entities/mealPrepOrder';
 import type {PlanMode} from '../../entities/mealPrepPlan';
 import type {Subscription, SubscriptionStatus} from '../../entities/subscription';
 import {formatCents} from '../../utils/formatMoney';
-import {formatCount, formatList} from '../../utils/formatText';
+import {formatCount} from '../../utils/formatText';
 
 export const MODE_ICONS: Record<PlanMode, IconName> = {delivery: 'shopping-outline', home: 'pot-steam-outline'};
 
@@ -55,13 +55,17 @@ export function formatOrderPayment({status, paymentStatus, amountCents}: MealPre
     }[paymentStatus];
 }
 
-/** "Wednesdays", "Tue, Wed and Fri" or "Every day" */
+/** "Wednesdays", "Tue, Wed or Fri" or "Any day" */
 export function formatDeliveryDays(days: DeliveryDay[]): string {
     const names = days.map(day => DELIVERY_DAY_NAMES[day]);
     if (days.length === DELIVERY_DAYS.length) {
-        return 'Every day';
+        return 'Any day';
     }
-    return days.length === 1 ? `${names[0]}s` : formatList(names.map(name => name.slice(0, 3)));
+    if (days.length === 1) {
+        return `${names[0]}s`;
+    }
+    const shortNames = names.map(name => name.slice(0, 3));
+    return `${shortNames.slice(0, -1).join(', ')} or ${shortNames[shortNames.length - 1]}`;
 }
 
 /** "1 week’s notice", "2 weeks’ notice" */

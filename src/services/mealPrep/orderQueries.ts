@@ -1,5 +1,5 @@
 import {collection, orderBy, query, where} from 'firebase/firestore';
-import type {DateRange} from '../../entities/mealPrepCalendar';
+import {getPlannerWeek} from '../../entities/mealPrepCalendar';
 import {BILLABLE_ORDER_STATUSES, mealPrepOrderSchema, type MealPrepOrder} from '../../entities/mealPrepOrder';
 import {getClubDate} from '../../entities/time';
 import {defineListQuery} from '../query/listQuery';
@@ -90,13 +90,17 @@ export function createRefundableOrdersQuery(subscriptionId: string): OrdersQuery
     });
 }
 
-/** The chef's orders in a planner week, by day and then by slot, without skipped and cancelled ones. */
-export function createPlannerQuery({firstDate, lastDate}: DateRange): OrdersQuery {
+/**
+ * The chef's orders in a planner week, by day and then by slot, without skipped and cancelled ones. The key has no
+ * date, so yesterday's cached copy still shows today's deliveries offline.
+ */
+export function createPlannerQuery(weekOffset: number): OrdersQuery {
     return defineListQuery({
-        key: `mealPrepOrders:planner:${firstDate}`,
+        key: `mealPrepOrders:planner:${weekOffset}`,
         schema: mealPrepOrderSchema,
-        build: ({firestore, userId}) =>
-            query(
+        build({firestore, userId, now}) {
+            const {firstDate, lastDate} = getPlannerWeek(getClubDate(now), weekOffset);
+            return query(
                 collection(firestore, 'mealPrepOrders'),
                 where('chefId', '==', userId),
                 where('status', 'in', BILLABLE_ORDER_STATUSES),
@@ -104,20 +108,21 @@ export function createPlannerQuery({firstDate, lastDate}: DateRange): OrdersQuer
                 where('deliveryDate', '<=', lastDate),
                 orderBy('deliveryDate'),
                 orderBy('slot'),
-            ),
+            );
+        },
     });
 }
 
-export function createOverdueOrdersQuery(today: string): OrdersQuery {
+export function createOverdueOrdersQuery(): OrdersQuery {
     return defineListQuery({
-        key: `mealPrepOrders:overdue:${today}`,
+        key: 'mealPrepOrders:overdue',
         schema: mealPrepOrderSchema,
-        build: ({firestore, userId}) =>
+        build: ({firestore, userId, now}) =>
             query(
                 collection(firestore, 'mealPrepOrders'),
                 where('chefId', '==', userId),
                 where('status', '==', 'scheduled'),
-                where('deliveryDate', '<', today),
+                where('deliveryDate', '<', getClubDate(now)),
                 orderBy('deliveryDate'),
                 orderBy('slot'),
             ),

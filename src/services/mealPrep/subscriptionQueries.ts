@@ -11,6 +11,8 @@ import {defineDocumentQuery} from '../query/documentQuery';
 import {defineListQuery} from '../query/listQuery';
 import type {QuerySource} from '../query/querySource';
 
+const RECENTLY_ENDED_COUNT = 5;
+
 export function createSubscriptionQuery(subscriptionId: string): QuerySource<Subscription | null> {
     return defineDocumentQuery(`subscriptions/${subscriptionId}`, subscriptionSchema);
 }
@@ -53,6 +55,22 @@ export function createSubscribersQuery(statuses: SubscriptionStatus[]): QuerySou
                 where('chefId', '==', userId),
                 where('status', 'in', statuses),
                 orderBy('guestName'),
+            ),
+    });
+}
+
+export function createRecentlyEndedQuery(): QuerySource<Subscription[]> {
+    return defineListQuery({
+        key: 'subscriptions:chef:recentlyEnded',
+        schema: subscriptionSchema,
+        isCached: false,
+        pageSize: RECENTLY_ENDED_COUNT,
+        build: ({firestore, userId}) =>
+            query(
+                collection(firestore, 'subscriptions'),
+                where('chefId', '==', userId),
+                where('status', '==', 'ended'),
+                orderBy('updatedAt', 'desc'),
             ),
     });
 }
