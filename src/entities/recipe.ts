@@ -1,15 +1,20 @@
 import {z} from 'zod';
-import {idSchema} from './fields';
+import {createRequiredTextSchema, idSchema} from './fields';
+import {quantitySchema} from './quantity';
+
+export const MAX_LINES_PER_DISH = 40;
+
+export const lineUnitSchema = createRequiredTextSchema(20, 'Enter a unit.').toLowerCase();
 
 export const ingredientLineSchema = z.object({
     ingredientId: idSchema,
-    qty: z.number().positive().max(100_000),
-    unit: z.string().max(20),
+    qty: quantitySchema,
+    unit: lineUnitSchema,
 });
 export type IngredientLine = z.infer<typeof ingredientLineSchema>;
 
-/** Ingredient lines by dish id. */
-export const recipeLinesSchema = z.record(idSchema, z.array(ingredientLineSchema).max(40));
+/** Ingredient lines by dish id. Readers skip a line whose ingredient or dish no longer exists. */
+export const recipeLinesSchema = z.record(idSchema, z.array(ingredientLineSchema).max(MAX_LINES_PER_DISH));
 export type RecipeLines = z.infer<typeof recipeLinesSchema>;
 
 /** `recipes/{id}`: the chef-only ingredient lines of the menu or event with the same id. */
@@ -20,3 +25,9 @@ export const recipeSchema = z.object({
     ingredientIds: z.array(idSchema),
 });
 export type Recipe = z.infer<typeof recipeSchema>;
+
+/** Returns the lines of `dishId`. A dish id such as "constructor" must not reach the object's prototype. */
+export function getDishLines(lines: RecipeLines, dishId: string): IngredientLine[] {
+    const dishLines = lines[dishId];
+    return Array.isArray(dishLines) ? dishLines : [];
+}

@@ -1,8 +1,11 @@
 export interface VerifiedPurchase {
+    /** Stays the same when the subscription renews. */
     purchaseId: string;
     planId: string;
     isTrial: boolean;
+    /** The end of the current period; in the past once the subscription has lapsed. */
     expiresAt: number;
+    willRenew: boolean;
 }
 
 export interface PurchaseVerifier {

@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Column} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import type {ShoppingItem} from '../../entities/shoppingList';
+import {formatAmounts, formatUnitCost} from '../../utils/formatAmount';
+import {formatItemCost} from '../../utils/formatShoppingList';
+import {formatList} from '../../utils/formatText';
+import {CheckMark} from './CheckMark';
+
+interface ShoppingItemRowProps {
+    item: ShoppingItem;
+    isChecked: boolean;
+    onToggle(): void;
+}
+
+function describeMissingCost({ingredient}: ShoppingItem): string {
+    return ingredient.unitCostCents === null ? 'No price yet' : `Can’t convert to ${formatUnitCost(ingredient)}`;
+}
+
+export function ShoppingItemRow({item, isChecked, onToggle}: ShoppingItemRowProps): ReactElement {
+    const amounts = formatAmounts(item.amounts);
+    const cost = formatItemCost(item);
+    const color = isChecked ? 'onSurfaceVariant' : 'onSurface';
+    return (
+        <Touchable role="checkbox" aria-checked={isChecked} onPress={onToggle} style={styles.row}>
+            <CheckMark isChecked={isChecked} />
+            <Column fill gap={1}>
+                <Text variant="label" color={color} style={isChecked && styles.checked}>
+                    {item.name}
+                </Text>
+                {item.isCostComplete ? (
+                    <Text variant="secondary" numberOfLines={1}>
+                        {formatList(item.dishNames)}
+                    </Text>
+                ) : (
+                    <Text variant="secondary" color="warning">
+                        {describeMissingCost(item)}
+                    </Text>
+                )}
+            </Column>
+            <Column align="flex-end" gap={1} style={styles.amount}>
+                <Text variant="label" color={color} align="right">
+                    {amounts}
+                </Text>
+                {cost ? <Text variant="secondary">{cost}</Text> : null}
+            </Column>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {minHeight: 56, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12},
+    checked: {textDecorationLine: 'line-through'},
+    amount: {maxWidth: '38%'},
+});

@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {Column, Row} from '../../components/Stack';
+import {Tag} from '../../components/Tag';
+import {Text} from '../../components/Text';
+import type {ShoppingList} from '../../entities/shoppingList';
+import {formatCents} from '../../utils/formatMoney';
+import {ProgressBar} from './ProgressBar';
+
+export function ShoppingTotal({list, checkedCount}: {list: ShoppingList; checkedCount: number}): ReactElement {
+    const itemCount = list.items.length;
+    return (
+        <Column gap={10}>
+            <Row gap={12}>
+                <Column fill>
+                    <Text variant="secondary" aria-live="polite">
+                        {checkedCount === itemCount
+                            ? 'That’s everything'
+                            : `${checkedCount} of ${itemCount} in the cart`}
+                    </Text>
+                </Column>
+                {list.isIncomplete && <Tag tone="warning" label="Incomplete" />}
+                <Text variant="heading">{formatCents(list.totalCents)}</Text>
+            </Row>
+            <ProgressBar fraction={checkedCount / itemCount} />
+        </Column>
+    );
+}
