@@ -5,8 +5,17 @@ import type {CertificationType} from '../../src/entities/certification';
 import type {ImagePurpose} from '../../src/entities/image';
 import type {ApplicantProfile} from '../../src/entities/membership';
 import {createApplicant, ONBOARDING_STEPS, type User} from '../../src/entities/user';
+import type {IdentityEvidence} from '../../src/entities/verification';
 import {createRandomId} from './builders';
 import type {SeedContext} from './seedContext';
+
+export const SPECIMEN_ID_DETAILS = {
+    kind: 'details',
+    idType: 'passport',
+    idNumber: 'X123',
+    issuer: 'Portugal',
+    birthDate: '1988-04-23',
+} as const;
 
 const SPECIMEN_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="500" height="300" font-family="sans-serif">
     <rect width="500" height="300" fill="#8A6A4A"/>
@@ -47,6 +56,7 @@ export async function submitSpecimenCertificate(
 interface ApplicationOptions extends Partial<Pick<ApplicantProfile, 'name' | 'role'>> {
     id?: string;
     phone?: string;
+    idKind?: IdentityEvidence['kind'];
     /** The step at which the applicant stops. */
     step?: User['onboardingStep'];
 }
@@ -54,7 +64,14 @@ interface ApplicationOptions extends Partial<Pick<ApplicantProfile, 'name' | 'ro
 /** Stores a new account and takes it through onboarding with the real callables. Returns the user id. */
 export async function createApplication(
     context: SeedContext,
-    {id = createRandomId(), name = 'Paula Reyes', role = 'guest', phone, step = 'done'}: ApplicationOptions = {},
+    {
+        id = createRandomId(),
+        name = 'Paula Reyes',
+        role = 'guest',
+        phone,
+        idKind = 'photo',
+        step = 'done',
+    }: ApplicationOptions = {},
 ): Promise<string> {
     const isPast = (earlierStep: User['onboardingStep']): boolean =>
         ONBOARDING_STEPS.indexOf(earlierStep) < ONBOARDING_STEPS.indexOf(step);
@@ -68,8 +85,11 @@ export async function createApplication(
         await context.call(id, 'signAgreements', {signedName: name, versions: AGREEMENT_VERSIONS});
     }
     if (isPast('identity')) {
-        const imageId = await uploadSpecimenPhoto(context, id, 'identity');
-        await context.call(id, 'submitIdentity', {kind: 'photo', imageId});
+        const evidence =
+            idKind === 'photo'
+                ? {kind: idKind, imageId: await uploadSpecimenPhoto(context, id, 'identity')}
+                : SPECIMEN_ID_DETAILS;
+        await context.call(id, 'submitIdentity', evidence);
     }
     if (isPast('certificates') && role === 'chef') {
         await submitSpecimenCertificate(context, id, 'foodProtectionManager');

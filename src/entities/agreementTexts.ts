@@ -8,7 +8,7 @@ interface AgreementText {
 /** The current text of each agreement. A change needs a new number in `AGREEMENT_VERSIONS`. */
 export const AGREEMENT_TEXTS: Record<AgreementKind, AgreementText> = {
     membershipTerms: {
-        summary: 'Who can join, how payments and refunds work, and what we keep about you.',
+        summary: 'Joining, payments, refunds and your privacy.',
         sections: [
             {
                 heading: 'The club',

@@ -12,6 +12,8 @@ export const applicantProfileSchema = z
     .superRefine(checkServiceArea);
 export type ApplicantProfile = z.infer<typeof applicantProfileSchema>;
 
+export type ApplicantRole = ApplicantProfile['role'];
+
 export const profileChangesSchema = z.object({
     name: fullNameSchema,
     photoId: idSchema.nullable(),

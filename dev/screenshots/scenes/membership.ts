@@ -130,7 +130,7 @@ export const membershipScenes: Scene[] = [
     defineProfileScene('profile-chef', 'Profile/Home', 'ines'),
     defineProfileScene('profile-pending', 'Profile/Home', 'paula'),
     defineProfileScene('profile-sign-out', 'Profile/Home', 'alexandria', /^Sign out/),
-    defineProfileScene('edit-profile', 'Profile/Edit', 'dana', /Dana Kim/),
+    defineProfileScene('edit-profile', 'Profile/Edit', 'dana', /Edit profile/),
     defineProfileScene('home-address', 'Profile/HomeAddress', 'dana', /Home address/),
     defineProfileScene('allergies', 'Profile/Allergies', 'dana', /Allergies/),
     defineProfileScene('certificates', 'Profile/Certificates', 'leo', /Certificates/),

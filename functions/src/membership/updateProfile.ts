@@ -8,6 +8,9 @@ import type {CallableHandler} from '../core/feature';
 import {processDocuments} from '../core/processDocuments';
 import {runTransaction} from '../core/runTransaction';
 import {assertOwnImage, getImages} from '../images/imageStore';
+import {copyProfileToMealPrep} from '../mealPrep/copyProfile';
+import {getProposals} from '../proposals/collections';
+import {updateAll} from './bulkWrites';
 import {updateAttendee} from './updateAttendee';
 import {updateUser} from './updateUser';
 
@@ -23,13 +26,13 @@ async function copyToUpcomingDinners(context: ServerContext, user: User): Promis
     const since = context.clock.now() - DAY_MS;
     const tickets = getTickets(context).where('buyerId', '==', user.id).where('startsAt', '>=', since);
     const events = getEvents(context).where('chefId', '==', user.id).where('startsAt', '>=', since);
+    const hostedProposals = getProposals(context).where('hostId', '==', user.id).where('startsAt', '>=', since);
+    const cookedProposals = getProposals(context).where('chefId', '==', user.id).where('startsAt', '>=', since);
     await Promise.all([
         processDocuments(tickets, ticket => copyToTicket(context, ticket, user)),
-        processDocuments(events, async event => {
-            if (event.chefName !== user.name) {
-                await getEvents(context).doc(event.id).update({chefName: user.name});
-            }
-        }),
+        updateAll(events, () => ({chefName: user.name})),
+        updateAll(hostedProposals, () => ({hostName: user.name})),
+        updateAll(cookedProposals, () => ({chefName: user.name})),
     ]);
 }
 
@@ -48,6 +51,6 @@ export const updateProfile: CallableHandler<'updateProfile'> = async (context, {
         return updated;
     });
     // Runs even if nothing changed, so that a retry completes the copies that a failed request left out.
-    await copyToUpcomingDinners(context, user);
+    await Promise.all([copyToUpcomingDinners(context, user), copyProfileToMealPrep(context, user)]);
     return {};
 };

@@ -47,7 +47,7 @@ export const membershipRoutes = {
     }),
     'Profile/UploadCertificate': defineScreen<{type: CertificationType}>({
         load: () => require('../../screens/Profile/UploadCertificateScreen').UploadCertificateScreen,
-        title: 'Upload certificate',
+        title: 'Certificate',
     }),
     'Profile/Payments': defineScreen({
         load: () => require('../../screens/Profile/PaymentHistoryScreen').PaymentHistoryScreen,
@@ -56,7 +56,7 @@ export const membershipRoutes = {
     }),
     'Profile/Agreements': defineScreen({
         load: () => require('../../screens/Profile/SignedAgreementsScreen').SignedAgreementsScreen,
-        title: 'Signed agreements',
+        title: 'Agreements',
     }),
     'Profile/About': defineScreen({
         load: () => require('../../screens/Profile/AboutScreen').AboutScreen,

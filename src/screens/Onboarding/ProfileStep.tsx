@@ -5,25 +5,16 @@ import {SubmitButton} from '../../components/BottomBar';
 import {SingleSelectChips, toOptions} from '../../components/Chip';
 import {Field} from '../../components/form/Field';
 import {FormTextField} from '../../components/form/TextField';
-import type {IconName} from '../../components/Icon';
-import {RadioCard} from '../../components/SelectionRows';
 import {Column} from '../../components/Stack';
 import {STATE_NAMES} from '../../entities/address';
-import {applicantProfileSchema, type ApplicantProfile} from '../../entities/membership';
+import {applicantProfileSchema, type ApplicantProfile, type ApplicantRole} from '../../entities/membership';
 import type {User} from '../../entities/user';
 import {useCallable} from '../../hooks/useAction';
 import {useUser} from '../../hooks/useSession';
+import {RoleField} from './RoleField';
 import {getStepCount, StepScreen} from './StepScreen';
 
-type Role = ApplicantProfile['role'];
-
-const ROLE_OPTIONS: {role: Role; title: string; subtitle: string; icon: IconName}[] = [
-    {role: 'guest', title: 'Guest', subtitle: 'Find a seat at a chef’s table', icon: 'silverware-fork-knife'},
-    {role: 'host', title: 'Host', subtitle: 'Have a chef cook at your place', icon: 'home-heart'},
-    {role: 'chef', title: 'Chef', subtitle: 'Cook for members. Needs certificates', icon: 'chef-hat'},
-];
-
-function getChosenRole(user: User): Role {
+function getChosenRole(user: User): ApplicantRole {
     if (user.joinedAsChef) {
         return 'chef';
     }
@@ -38,7 +29,7 @@ export function ProfileStep({onSaved}: {onSaved(): void}): ReactElement {
         defaultValues: {name: user.name, role: getChosenRole(user), state: user.state ?? undefined, zip: user.zip},
     });
     const {field: role} = useController({control, name: 'role'});
-    const {field: state, fieldState: stateStatus} = useController({control, name: 'state'});
+    const {field: state, fieldState: stateStatus} = useController({control, name: 'state', rules: {deps: 'zip'}});
 
     const submit = handleSubmit(async profile => {
         if (await save.run(profile)) {
@@ -52,6 +43,7 @@ export function ProfileStep({onSaved}: {onSaved(): void}): ReactElement {
             description="Joining takes about three minutes."
             footer={<SubmitButton label="Continue" action={save} onPress={submit} />}>
             <Column gap={16}>
+                <RoleField value={role.value} onChange={role.onChange} />
                 <FormTextField
                     control={control}
                     name="name"
@@ -71,18 +63,6 @@ export function ProfileStep({onSaved}: {onSaved(): void}): ReactElement {
                     autoComplete="postal-code"
                     keyboardType="number-pad"
                 />
-                <Field label="I’m joining as a" hint="Every member can buy seats and host a dinner.">
-                    <Column gap={8} role="radiogroup">
-                        {ROLE_OPTIONS.map(({role: optionRole, ...option}) => (
-                            <RadioCard
-                                key={optionRole}
-                                {...option}
-                                isSelected={role.value === optionRole}
-                                onPress={() => role.onChange(optionRole)}
-                            />
-                        ))}
-                    </Column>
-                </Field>
             </Column>
         </StepScreen>
     );

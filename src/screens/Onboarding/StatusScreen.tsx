@@ -47,5 +47,5 @@ export function StatusScreen(): ReactElement {
     if (user.membership === 'rejected' || user.membership === 'suspended') {
         return <BlockedStatus status={user.membership} />;
     }
-    return <MembershipScreen header={<TabHeader title="Your application" actions={<InboxButton />} />} />;
+    return <MembershipScreen header={<TabHeader title="Status" actions={<InboxButton />} />} />;
 }

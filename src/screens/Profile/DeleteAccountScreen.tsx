@@ -1,23 +1,24 @@
-import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {SubmitButton} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {DividedList} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {ErrorState} from '../../components/EmptyState';
 import type {IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {QueryScreen} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
-import {RowsSkeleton} from '../../components/Skeleton';
 import type {LinkKind} from '../../entities/link';
 import type {Commitment} from '../../entities/membership';
 import {isActiveMember} from '../../entities/user';
-import {useAction, useCallable} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
+import {useCallableQuery} from '../../hooks/useCallableQuery';
 import {useContactSupport} from '../../hooks/useContactSupport';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useNavigation} from '../../hooks/useNavigation';
-import {useIsOnline, useUser} from '../../hooks/useSession';
+import type {QueryResult} from '../../hooks/useQuery';
+import {useUser} from '../../hooks/useSession';
 import {deleteAccount} from '../../services/profile';
 import {BulletList, type Bullet} from '../Onboarding/BulletList';
 
@@ -88,38 +89,25 @@ function CommitmentList({commitments}: {commitments: Commitment[]}): ReactElemen
     );
 }
 
-export function DeleteAccountScreen(): ReactElement {
+function DeletionSummary({commitments, query}: {commitments: Commitment[]; query: QueryResult<unknown>}): ReactElement {
     const {showToast} = useNavigation();
     const isChef = useUser().roles.includes('chef');
-    const isOnline = useIsOnline();
     const sheet = useDisclosure();
-    const check = useCallable('listCommitments');
     const deletion = useAction(deleteAccount);
-    const [commitments, setCommitments] = useState<Commitment[] | undefined>();
-
-    async function loadCommitments(): Promise<void> {
-        setCommitments((await check.run({}))?.value.commitments);
-    }
-    const loadCommitmentsOnConnect = useEffectEvent(loadCommitments);
-    useEffect(() => void loadCommitmentsOnConnect(), [isOnline]);
 
     async function confirmDeletion(): Promise<void> {
         if (await deletion.run()) {
             sheet.close();
             showToast('Your account is deleted.');
+        } else {
+            // The refusal may be due to a commitment that is newer than the list.
+            query.refresh();
         }
     }
 
-    if (!commitments) {
-        return (
-            <Screen>
-                {check.error ? <ErrorState error={check.error} onRetry={loadCommitments} /> : <RowsSkeleton />}
-            </Screen>
-        );
-    }
     const footer =
         commitments.length > 0 ? (
-            <Button label="Check again" variant="secondary" isLoading={check.isPending} onPress={loadCommitments} />
+            <Button label="Check again" variant="secondary" isLoading={query.isFetching} onPress={query.refresh} />
         ) : (
             <SubmitButton label="Delete my account" variant="destructive" onPress={sheet.open} />
         );
@@ -157,5 +145,14 @@ export function DeleteAccountScreen(): ReactElement {
                 onConfirm={confirmDeletion}
             />
         </Screen>
+    );
+}
+
+export function DeleteAccountScreen(): ReactElement {
+    const query = useCallableQuery('listCommitments', {});
+    return (
+        <QueryScreen query={query}>
+            {({commitments}) => <DeletionSummary commitments={commitments} query={query} />}
+        </QueryScreen>
     );
 }

@@ -83,10 +83,15 @@ function DetailRows({user: {phone, email, homeAddress, allergies}}: {user: User}
     );
 }
 
-function ClubRows({isChef}: {isChef: boolean}): ReactElement {
+function ClubRows({user}: {user: User}): ReactElement {
     const {open} = useNavigation();
     return (
         <RowGroup title="The club">
+            <ListRow
+                icon="account-eye-outline"
+                title="Your member page"
+                onPress={() => open('Community/Member', {userId: user.id})}
+            />
             <ListRow icon="bookmark-outline" title="Saved dinners" onPress={() => open('Discover/Saved')} />
             <ListRow
                 icon="account-plus-outline"
@@ -98,7 +103,9 @@ function ClubRows({isChef}: {isChef: boolean}): ReactElement {
                 title="Enter an invitation code"
                 onPress={() => open('Proposals/EnterCode')}
             />
-            {!isChef && <ListRow icon="chef-hat" title="Become a chef" onPress={() => open('Profile/Certificates')} />}
+            {!user.roles.includes('chef') && (
+                <ListRow icon="chef-hat" title="Become a chef" onPress={() => open('Profile/Certificates')} />
+            )}
         </RowGroup>
     );
 }
@@ -135,7 +142,7 @@ export function ProfileScreen(): ReactElement {
             <ProfileHeader user={user} />
             {(isChef || user.joinedAsChef) && <KitchenRows user={user} />}
             <DetailRows user={user} />
-            {isMember && <ClubRows isChef={isChef} />}
+            {isMember && <ClubRows user={user} />}
             <SettingsRows isMember={isMember} />
             <Column gap={8}>
                 <Button label="Sign out" variant="secondary" onPress={signOutSheet.open} />

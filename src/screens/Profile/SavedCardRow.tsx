@@ -1,76 +1,42 @@
-import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {DividedList} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
-import {Spinner} from '../../components/Spinner';
+import {Notice} from '../../components/Notice';
+import {Column} from '../../components/Stack';
 import type {Card} from '../../entities/payment';
-import {useAction, useCallable} from '../../hooks/useAction';
-import {useNavigation} from '../../hooks/useNavigation';
+import {useSavedCard} from '../../hooks/useSavedCard';
 import {useIsOnline} from '../../hooks/useSession';
-import {saveCard} from '../../services/payments';
 
 export function formatCard({brand, last4}: Card): string {
-    return `${brand} •••• ${last4}`;
+    return `${brand} ••••\u00a0${last4}`;
 }
 
 export function SavedCardRow(): ReactElement {
-    const {showToast} = useNavigation();
     const isOnline = useIsOnline();
-    const load = useCallable('getSavedCard');
-    const replace = useAction(saveCard, {showsErrorToast: true});
-    /** Undefined until the server has answered. */
-    const [card, setCard] = useState<Card | null | undefined>();
-
-    async function loadCard(): Promise<void> {
-        const result = await load.run({});
-        if (result) {
-            setCard(result.value.card);
-        }
-    }
-    const loadCardOnConnect = useEffectEvent(loadCard);
-    useEffect(() => void loadCardOnConnect(), [isOnline]);
-
-    async function replaceCard(): Promise<void> {
-        const savedCard = (await replace.run('Save a card'))?.value;
-        if (savedCard) {
-            setCard(savedCard);
-            showToast('Card saved.', 'positive');
-        }
-    }
-
-    if (card === undefined) {
-        const retryButton = (
-            <Button label="Retry" variant="secondary" isCompact isDisabled={!isOnline} onPress={loadCard} />
-        );
-        return (
+    const {card, isPending, errorMessage, loadCard, changeCard} = useSavedCard('For dinner balances and meal prep');
+    const action =
+        card === undefined ? {label: 'Show', onPress: loadCard} : {label: card ? 'Change' : 'Add', onPress: changeCard};
+    return (
+        <Column gap={8}>
             <DividedList isCard>
                 <ListRow
                     icon="credit-card-outline"
-                    title="Saved card"
-                    subtitle={load.errorMessage ?? 'Checking…'}
-                    trailing={load.error ? retryButton : <Spinner />}
+                    tone={card ? 'positive' : 'neutral'}
+                    title={card === null ? 'No saved card' : 'Saved card'}
+                    subtitle={card ? formatCard(card) : ''}
+                    trailing={
+                        <Button
+                            {...action}
+                            variant="secondary"
+                            isCompact
+                            isLoading={isPending}
+                            isDisabled={!isOnline}
+                        />
+                    }
                 />
             </DividedList>
-        );
-    }
-    return (
-        <DividedList isCard>
-            <ListRow
-                icon="credit-card-outline"
-                tone={card ? 'positive' : 'neutral'}
-                title={card ? formatCard(card) : 'No saved card'}
-                subtitle="For dinner balances and meal prep"
-                trailing={
-                    <Button
-                        label={card ? 'Change' : 'Add'}
-                        variant="secondary"
-                        isCompact
-                        isLoading={replace.isPending}
-                        isDisabled={!isOnline}
-                        onPress={replaceCard}
-                    />
-                }
-            />
-        </DividedList>
+            <Notice tone="error" message={errorMessage} />
+        </Column>
     );
 }

@@ -9,7 +9,7 @@ import {getImages} from '../../images/imageStore';
 import {getAuditLog} from '../backOffice/auditLog';
 import {getAgreements, getCertifications, getIdentitySubmissions, getVerifications} from '../collections';
 import {listCommitments} from '../listCommitments';
-import {deleteAll, updateAll} from './bulkWrites';
+import {deleteAll, updateAll} from '../bulkWrites';
 import {eraseGuestRecords} from './eraseGuestRecords';
 import {eraseChefRecords, eraseHostRecords} from './eraseOrganizerRecords';
 

@@ -20,7 +20,7 @@ import {getInvitationAllergies, getInvitations} from '../../proposals/collection
 import {closeInvitation, runInvitationTransaction} from '../../proposals/invitationStore';
 import {getTicketReminders} from '../../tickets/collections';
 import {updateAttendee} from '../updateAttendee';
-import {deleteAll, updateAll} from './bulkWrites';
+import {deleteAll, updateAll} from '../bulkWrites';
 import {deleteNotificationsAbout, deleteNotificationsMentioning, FORMER_MEMBER_NAME} from './redaction';
 
 // Each function removes the notifications first: a retry could not find them once the name on the record is gone.

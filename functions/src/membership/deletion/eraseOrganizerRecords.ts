@@ -14,7 +14,7 @@ import {getMealPrepActivities, getMealPrepOrders, getMealPrepPlans, getSubscript
 import {getChefPlans, getChefPurchases} from '../../pantry/collections';
 import {getRecipes} from '../../pantry/recipes';
 import {getInvitations, getProposals} from '../../proposals/collections';
-import {deleteAll, updateAll} from './bulkWrites';
+import {deleteAll, updateAll} from '../bulkWrites';
 import {containsAny, deleteNotificationsAbout, FORMER_CHEF_NAME, FORMER_MEMBER_NAME} from './redaction';
 
 const PRIVATE_DINNER_TITLE = 'Private dinner';

@@ -2,7 +2,7 @@ import type {LinkPath} from '../../../../src/entities/link';
 import {splitQueryValues} from '../../../../src/utils/splitQueryValues';
 import {getNotifications} from '../../core/collections';
 import type {ServerContext} from '../../core/context';
-import {deleteAll, deleteWhere} from './bulkWrites';
+import {deleteAll, deleteWhere} from '../bulkWrites';
 
 export const FORMER_MEMBER_NAME = 'Former member';
 export const FORMER_CHEF_NAME = 'Former chef';
