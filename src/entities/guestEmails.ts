@@ -26,10 +26,18 @@ function parseMailbox(entry: string): Guest | null {
     return guestSchema.safeParse({name, email: mailbox.address}).data ?? null;
 }
 
-/** Splits an entry such as "ann@example.com bo@example.com", and leaves any other entry whole. */
-function splitOnSpaces(entry: string): string[] {
+/** Rewrites what people type without angle brackets, several addresses or a name and an address, as mailboxes. */
+function toMailboxes(entry: string): string[] {
     const words = entry.split(/\s+/);
-    return !entry.includes('<') && words.every(word => word.includes('@')) ? words : [entry];
+    const addresses = words.filter(word => word.includes('@'));
+    if (entry.includes('<') || addresses.length === 0) {
+        return [entry];
+    }
+    if (addresses.length === words.length) {
+        return addresses;
+    }
+    const endsInOnlyAddress = words.findIndex(word => word.includes('@')) === words.length - 1;
+    return endsInOnlyAddress ? [`${words.slice(0, -1).join(' ')} <${addresses[0]}>`] : [entry];
 }
 
 /** Keeps the first guest of each email. */
@@ -40,7 +48,13 @@ export function removeDuplicateGuests(guests: Guest[]): Guest[] {
 /** Parses a typed or pasted list of addresses, with or without names. Emails are lowercased and deduplicated. */
 export function parseGuests(input: string): {guests: Guest[]; invalidEntries: string[]} {
     const entries = (input.match(ENTRY_PATTERN) ?? []).map(entry => entry.trim()).filter(Boolean);
-    const results = entries.flatMap(splitOnSpaces).map(entry => ({entry, guest: parseMailbox(entry)}));
+    const results = entries.flatMap(entry => {
+        const mailboxes = toMailboxes(entry);
+        return mailboxes.map(mailbox => ({
+            entry: mailboxes.length > 1 ? mailbox : entry,
+            guest: parseMailbox(mailbox),
+        }));
+    });
     return {
         guests: removeDuplicateGuests(results.flatMap(({guest}) => guest ?? [])),
         invalidEntries: results.filter(({guest}) => !guest).map(({entry}) => entry),
