@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, cleanup, fireEvent, render, screen, waitFor, within} from '@testing-library/react-native';
 import {deleteApp} from 'firebase/app';
-import {inMemoryPersistence} from 'firebase/auth';
-import {setLogLevel, terminate} from 'firebase/firestore';
+import {inMemoryPersistence, signOut} from 'firebase/auth';
+import {setLogLevel, terminate, waitForPendingWrites} from 'firebase/firestore';
 import {AppState} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
@@ -77,9 +77,7 @@ export async function launchApp({userId, device: deviceState, platform: override
     const backend = createEmulatorBackend(inMemoryPersistence, LOOPBACK_HOST, getPortOffset());
     const device = createFakeDevice();
     device.setState(deviceState ?? {});
-    if (userId) {
-        await signInWithoutCode(backend, userId);
-    }
+    await (userId ? signInWithoutCode(backend, userId) : signOut(backend.auth));
 
     let app!: RunningApp;
     function startTestApp() {
@@ -101,6 +99,9 @@ export async function launchApp({userId, device: deviceState, platform: override
         stopCurrentApp = undefined;
         app.stop();
         cleanup();
+        if (device.getState().isOnline) {
+            await waitForPendingWrites(backend.firestore);
+        }
         await terminate(backend.firestore);
         await deleteApp(backend.auth.app);
     };

@@ -8,6 +8,7 @@ import type {CallableHandler} from '../core/feature';
 import {computeHmac} from '../core/hmac';
 import {consumeRateLimit, releaseRateLimit, type RateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/runTransaction';
+import {renderEmail} from '../notifications/renderEmail';
 import {readUnlockedChallenge, storeCode} from './challenge';
 import {getIdentifierKey} from './identifierOwners';
 
@@ -57,12 +58,10 @@ function sendCode(context: PublicContext, {kind, value: to}: Identifier, code: s
     if (kind === 'phone') {
         return context.smsSender.sendSms({to, text: `${title}. ${body}`});
     }
-    return context.emailSender.sendEmail({
-        to,
-        subject: title,
-        text: `${title}. ${body}`,
-        html: `<p>${title}. ${body}</p>`,
-    });
+    const reason = 'You’re getting this because someone entered this address in Tableleaf.';
+    return context.emailSender.sendEmail(
+        renderEmail(context.config, {to, content: {title, body, route: null}, reason}),
+    );
 }
 
 /** Never looks the account up, so the answer is the same for known and unknown identifiers. */

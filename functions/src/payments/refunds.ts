@@ -28,6 +28,9 @@ export async function addRefund(transaction: Transaction, chargeId: string, maxC
     };
     transaction.set(chargeReference, {...charge, refundedCents});
     transaction.set(getPayments(transaction).doc(refund.id), refund);
-    transaction.afterCommit(() => processPayment(transaction.context, refund));
+    // The back office has no gateway; the reconciliation job sends its refunds.
+    if (transaction.context.paymentGateway) {
+        transaction.afterCommit(() => processPayment(transaction.context, refund));
+    }
     return amountCents;
 }

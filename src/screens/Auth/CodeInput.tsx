@@ -46,8 +46,7 @@ export function CodeInput({code, isInvalid, isDisabled, onChangeText}: CodeInput
                     autoFocus
                     caretHidden
                     keyboardType="number-pad"
-                    textContentType="oneTimeCode"
-                    autoComplete="sms-otp"
+                    autoComplete="one-time-code"
                     value={code}
                     onChangeText={onChangeText}
                     style={styles.input}

@@ -23,15 +23,17 @@ const {background} = DARK_THEME.colors;
 function Hero(): ReactElement {
     return (
         <CoverImage cover={HERO_COVER} style={styles.hero}>
-            <Svg aria-hidden width="100%" height={FADE_HEIGHT}>
-                <Defs>
-                    <LinearGradient id="fade" x1={0} y1={0} x2={0} y2={1}>
-                        <Stop offset={0} stopColor={background} stopOpacity={0} />
-                        <Stop offset={0.95} stopColor={background} stopOpacity={1} />
-                    </LinearGradient>
-                </Defs>
-                <Rect width="100%" height="100%" fill="url(#fade)" />
-            </Svg>
+            <View aria-hidden>
+                <Svg width="100%" height={FADE_HEIGHT}>
+                    <Defs>
+                        <LinearGradient id="fade" x1={0} y1={0} x2={0} y2={1}>
+                            <Stop offset={0} stopColor={background} stopOpacity={0} />
+                            <Stop offset={0.95} stopColor={background} stopOpacity={1} />
+                        </LinearGradient>
+                    </Defs>
+                    <Rect width="100%" height="100%" fill="url(#fade)" />
+                </Svg>
+            </View>
         </CoverImage>
     );
 }
@@ -89,6 +91,6 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
     screen: {backgroundColor: background},
     content: {flexGrow: 1},
-    hero: {flexGrow: 1, minHeight: 190, marginBottom: -22, justifyContent: 'flex-end'},
+    hero: {flexGrow: 1, minHeight: 190, marginBottom: -14, justifyContent: 'flex-end'},
     form: {gap: 14, paddingHorizontal: SCREEN_PADDING},
 });
