@@ -24,7 +24,7 @@ const REACT = {regex: '^react', message: 'Code shared with the server has no Rea
 const UI_DIRECTORIES = ['screens', 'components', 'hooks'];
 
 module.exports = [
-    {ignores: ['.dev', 'android', 'build', 'functions/lib', 'ios', 'screenshots']},
+    {ignores: ['tmp', 'android', 'build', 'functions/lib', 'ios', 'screenshots']},
     ...reactNativeConfig,
     ...typescriptEslint.configs.recommended.map(config => ({...config, files: ['**/*.{ts,tsx}']})),
     prettierConfig,

@@ -13,7 +13,7 @@ const APP_TESTS = [
     '<rootDir>/src/{components,hooks,platform}/**/*.test.ts?(x)',
 ];
 
-const shared = {modulePathIgnorePatterns: ['<rootDir>/.dev/', '<rootDir>/build/']};
+const shared = {modulePathIgnorePatterns: ['<rootDir>/tmp/', '<rootDir>/build/']};
 
 const nodeProject = {
     ...shared,

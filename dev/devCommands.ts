@@ -10,13 +10,20 @@ export interface InboxMessage {
     receivedAt: number;
 }
 
+export interface ServerStatus {
+    now: number;
+    inbox: InboxMessage[];
+    applicants: {id: string; name: string}[];
+}
+
 /** The commands of the `devControl` function, which only the development entry point has. */
 export interface DevCommands {
     /** Moves the server's clock, runs every job, and returns the server's time. */
     advanceClock(input: {durationMs: number}): Promise<number>;
     resetClock(input: object): Promise<number>;
     runJobs(input: object): Promise<number>;
-    getStatus(input: object): Promise<{now: number; inbox: InboxMessage[]}>;
+    getStatus(input: object): Promise<ServerStatus>;
+    approveApplicant(input: {userId: string}): Promise<null>;
     completePaymentSheet(input: {clientSecret: string; outcome: SheetOutcome}): Promise<null>;
 }
 

@@ -30,6 +30,8 @@ export class PhonePage {
     static async create(browser: Browser, previewUrl: string, portOffset: number): Promise<PhonePage> {
         const page = await browser.newPage({viewport: LARGE_PHONE, reducedMotion: 'reduce'});
         page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+        // Disconnects Metro's reload sockets, so that saving a file does not reload the page mid-run.
+        await page.routeWebSocket(/\/(hot|message)/, () => undefined);
         const phone = new PhonePage(page);
         await page.goto(`${previewUrl}/phone?portOffset=${portOffset}`, {timeout: LOAD_TIMEOUT_MS});
         await page.waitForFunction('window.tableleaf').catch(() => {

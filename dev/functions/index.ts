@@ -1,14 +1,23 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import {onRequest} from 'firebase-functions/https';
 import {createFunctions} from '../../functions/src/createFunctions';
 import {createServerContext, FEATURES} from '../../functions/src/features';
 import type {DevCommands} from '../devCommands';
+import {approveApplicant, listApplicants} from './applicants';
 import {createDevDependencies} from './devDependencies';
 import {listInbox} from './inbox';
 
-/** The emulator runs every function in one process, so they all share this offset. */
-let clockOffsetMs = 0;
+/** A file, because the emulator restarts its workers on every reload and may run several. */
+const CLOCK_OFFSET_PATH = path.join(__dirname, '../clock-offset-ms');
 
-const dependencies = createDevDependencies(Number(process.env.PORT_OFFSET), {now: () => Date.now() + clockOffsetMs});
+function readClockOffset(): number {
+    return fs.existsSync(CLOCK_OFFSET_PATH) ? Number(fs.readFileSync(CLOCK_OFFSET_PATH, 'utf8')) : 0;
+}
+
+const dependencies = createDevDependencies(Number(process.env.PORT_OFFSET), {
+    now: () => Date.now() + readClockOffset(),
+});
 const context = createServerContext(dependencies);
 
 /** The emulator has no scheduler, so the development scripts call this on an interval. */
@@ -22,14 +31,22 @@ async function runJobs(): Promise<number> {
 const commands: DevCommands = {
     runJobs,
     advanceClock({durationMs}) {
-        clockOffsetMs += durationMs;
+        fs.writeFileSync(CLOCK_OFFSET_PATH, String(readClockOffset() + durationMs));
         return runJobs();
     },
     async resetClock() {
-        clockOffsetMs = 0;
+        fs.rmSync(CLOCK_OFFSET_PATH, {force: true});
         return context.clock.now();
     },
-    getStatus: async () => ({now: context.clock.now(), inbox: await listInbox(context.firestore)}),
+    getStatus: async () => ({
+        now: context.clock.now(),
+        inbox: await listInbox(context.firestore),
+        applicants: await listApplicants(context),
+    }),
+    async approveApplicant({userId}) {
+        await approveApplicant(context, userId);
+        return null;
+    },
     async completePaymentSheet({clientSecret, outcome}) {
         await dependencies.paymentGateway.completeSheet(clientSecret, outcome);
         return null;

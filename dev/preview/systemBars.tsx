@@ -14,7 +14,7 @@ export function StatusBar({height, isLight}: {height: number; isLight: boolean})
     const theme = useTheme();
     return (
         <ThemeContext value={isLight ? DARK_THEME : theme}>
-            <Row aria-hidden gap={4} style={[useStyles().statusBar, {height}]}>
+            <Row aria-hidden testID="status-bar" gap={4} style={[useStyles().statusBar, {height}]}>
                 <Column fill>
                     <Text variant="secondaryLabel">9:41</Text>
                 </Column>

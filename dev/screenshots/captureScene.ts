@@ -31,7 +31,7 @@ async function findViolations(page: Page): Promise<string[]> {
     await page.evaluate(`window.axe || (() => {${axe.source}})()`);
     // A phone scrolls by touch, so the rule that a scrolling region takes keyboard focus does not apply.
     const {violations} = await page.evaluate<axe.AxeResults>(
-        `axe.run({resultTypes: ['violations'], rules: {'scrollable-region-focusable': {enabled: false}}})`,
+        `axe.run({exclude: ['[data-testid=status-bar]']}, {resultTypes: ['violations'], rules: {'scrollable-region-focusable': {enabled: false}}})`,
     );
     return violations
         .filter(({impact}) => impact === 'serious' || impact === 'critical')

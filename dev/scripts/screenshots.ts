@@ -22,7 +22,7 @@ async function prepareScene(phone: PhonePage, server: SeedContext, scene: Scene)
     await phone.page.setViewportSize(LARGE_PHONE);
     await phone.page.emulateMedia({colorScheme: 'light'});
     await phone.page.unrouteAll();
-    await phone.switchUser(null);
+    await phone.page.evaluate(() => window.sessionStorage.clear());
     await phone.page.reload();
     await phone.page.waitForFunction('window.tableleaf');
     await phone.switchUser(scene.userId);

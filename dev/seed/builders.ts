@@ -121,6 +121,7 @@ export async function createEvent(
         capacity: 12,
         seatsSold: 0,
         seatsReserved: 0,
+        ticketSalesCents: 0,
         holds: {},
         attendeeInitials: [],
         allergenAddedAt: null,

@@ -10,6 +10,7 @@ import {seedPantry} from './pantry';
 import {seedPeople} from './people';
 import {seedProposals} from './proposals';
 import {createSeedContext, type SeedContext} from './seedContext';
+import {seedThreads} from './threads';
 
 const FEATURE_SEEDS = [seedMembership, seedCommunity, seedProposals, seedMealPrep, seedPantry];
 
@@ -23,5 +24,6 @@ export async function seedClub(portOffset: number): Promise<SeedContext> {
     await Promise.all(
         FEATURE_SEEDS.map(seed => seed(context, people).catch(error => console.error(`${seed.name} failed: ${error}`))),
     );
+    await seedThreads(context, people).catch(error => console.error(`seedThreads failed: ${error}`));
     return context;
 }

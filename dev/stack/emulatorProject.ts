@@ -5,8 +5,9 @@ import {createFunctionsBuildOptions, PROJECT_DIRECTORY} from '../../scripts/buil
 import {getPorts, LOOPBACK_HOST} from '../environment';
 import {readRules} from './readRules';
 
+/** The Functions emulator does not reload from a directory whose name starts with a dot. */
 export function getStackDirectory(portOffset: number): string {
-    return path.join(PROJECT_DIRECTORY, '.dev', `stack-${portOffset}`);
+    return path.join(PROJECT_DIRECTORY, 'tmp', `stack-${portOffset}`);
 }
 
 export function createDevBuildOptions(portOffset: number): BuildOptions {

@@ -15,6 +15,7 @@ const STARTUP_TIMEOUT_MS = 300_000;
 const POLL_INTERVAL_MS = 300;
 /** The Functions emulator waits a second after a file changes before it reloads. */
 const RELOAD_DELAY_MS = 4000;
+const CLEAR_ATTEMPT_COUNT = 10;
 const READY_MESSAGE = 'All emulators ready';
 
 export function getEmulatorLogPath(portOffset: number): string {
@@ -79,8 +80,11 @@ export async function ensureEmulators(portOffset: number, addCleanup: (cleanup: 
 
 export async function clearFirestore(portOffset: number, projectId = PROJECT_ID): Promise<void> {
     const url = `http://${LOOPBACK_HOST}:${getPorts(portOffset).firestore}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-    const response = await fetch(url, {method: 'DELETE'});
-    if (!response.ok) {
-        throw new Error(`Clearing projectId=${projectId} failed with status=${response.status}`);
+    // The emulator answers 500 once for each listener whose client has just disconnected.
+    for (let attempt = 1; attempt <= CLEAR_ATTEMPT_COUNT; attempt += 1) {
+        if ((await fetch(url, {method: 'DELETE'})).ok) {
+            return;
+        }
     }
+    throw new Error(`Clearing projectId=${projectId} failed attemptCount=${CLEAR_ATTEMPT_COUNT} times`);
 }

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import type {IncomingMessage, ServerResponse} from 'node:http';
 import path from 'node:path';
+import {createDevServerMiddleware} from '@react-native-community/cli-server-api';
 import {loadConfig, mergeConfig, runServer} from 'metro';
 import {PROJECT_DIRECTORY} from '../../scripts/buildFunctions';
 import {LOOPBACK_HOST} from '../environment';
@@ -17,9 +18,6 @@ function servePages(request: IncomingMessage, response: ServerResponse, next: ()
     if (pagePath) {
         response.setHeader('content-type', 'text/html; charset=utf-8');
         response.end(fs.readFileSync(path.join(PROJECT_DIRECTORY, pagePath)));
-    } else if (pathname === '/status') {
-        // A debug build on a phone checks this before it loads its bundle.
-        response.end('packager-status:running');
     } else {
         next();
     }
@@ -43,7 +41,12 @@ export async function startMetro(port: number, addCleanup: (cleanup: Cleanup) =>
                     : context.resolveRequest(context, moduleName, platform),
         },
     });
-    const {httpServer} = await runServer(config, {host: LOOPBACK_HOST, unstable_extraMiddleware: [servePages]});
+    const {middleware, websocketEndpoints} = createDevServerMiddleware({host: LOOPBACK_HOST, port, watchFolders: []});
+    const {httpServer} = await runServer(config, {
+        host: LOOPBACK_HOST,
+        websocketEndpoints,
+        unstable_extraMiddleware: [servePages, middleware],
+    });
     addCleanup(() => httpServer.close());
 
     const previewUrl = `http://${LOOPBACK_HOST}:${port}`;

@@ -20,6 +20,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
     label: string;
+    /** Replaces `label` for screen readers, where several buttons share one. */
+    accessibilityLabel?: string;
     onPress(): unknown;
     variant?: keyof typeof VARIANTS;
     icon?: IconName;
@@ -31,6 +33,7 @@ export interface ButtonProps {
 
 export function Button({
     label,
+    accessibilityLabel = label,
     onPress,
     variant = 'primary',
     icon,
@@ -45,7 +48,7 @@ export function Button({
     const backgroundStyle = background && {backgroundColor: colors[isDisabled ? 'surfaceVariant' : background]};
     return (
         <Touchable
-            aria-label={label}
+            aria-label={accessibilityLabel}
             aria-busy={isLoading}
             disabled={isDisabled || isLoading}
             onPress={onPress}

@@ -87,7 +87,7 @@ export function ActionSheet({
     );
 }
 
-const DISMISSAL_DELAY_MS = 100;
+export const DISMISSAL_DELAY_MS = 100;
 
 const styles = StyleSheet.create({
     option: {minHeight: 52, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12},

@@ -30,7 +30,7 @@ export function ScreenProviders({
         <ScreenContext value={context}>
             <ThemeProvider>
                 <GestureHandlerRootView style={styles.root}>
-                    <KeyboardProvider>
+                    <KeyboardProvider preload={false}>
                         <ErrorBoundary
                             onError={client.platform.crashReporter.captureError}
                             onClose={() => router.close(screenId)}>

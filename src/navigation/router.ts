@@ -1,6 +1,7 @@
 import {parseLink} from '../entities/link';
 import type {Destination, Unsubscribe} from '../platform/Navigator';
 import type {Client} from '../services/client';
+import {clearPendingLink, readPendingLink, writePendingLink} from '../services/pendingLink';
 import type {Tone} from '../styles/colors';
 import {getRootName, ROOTS, TABS, type RootName, type TabName} from './roots';
 import {ROUTE_NAMES, SCREEN_DEFINITIONS, type RouteArguments, type RouteName} from './routes';
@@ -47,7 +48,6 @@ export function createRouter(client: Client): Router {
     const {navigator, crashReporter} = client.platform;
     let requestedRootName: RootName | null = null;
     let visibleRootName: RootName | null = null;
-    let pendingLink: ReturnType<typeof resolveLink> = null;
     let lastCommand = Promise.resolve();
 
     /** Commands run in order, so a screen never opens on a root that is being replaced. */
@@ -56,10 +56,10 @@ export function createRouter(client: Client): Router {
     }
 
     async function openPendingLink(): Promise<void> {
-        const link = pendingLink;
+        const link = resolveLink((await readPendingLink()) ?? '');
         if (visibleRootName && visibleRootName === requestedRootName && link?.rootNames.includes(visibleRootName)) {
-            pendingLink = null;
             await navigator.open(link.destination);
+            await clearPendingLink();
         }
     }
 
@@ -103,8 +103,9 @@ export function createRouter(client: Client): Router {
             }
         },
         openLink(link) {
-            pendingLink = resolveLink(link) ?? pendingLink;
-            enqueue(openPendingLink);
+            if (resolveLink(link)) {
+                enqueue(() => writePendingLink(link).then(openPendingLink));
+            }
         },
         showToast: (message, tone = 'neutral') =>
             navigator.showOverlay(TOAST_OVERLAY, {message, tone} satisfies ToastParams),

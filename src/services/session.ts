@@ -5,6 +5,7 @@ import type {Unsubscribe} from '../platform/Navigator';
 import type {Session} from '../stores/sessionStore';
 import {clearUserStorage} from '../stores/userStorage';
 import type {Client} from './client';
+import {clearPendingLink} from './pendingLink';
 import {defineDocumentQuery} from './query/documentQuery';
 import {observeQuery, type QueryHandle, type QueryState} from './query/observeQuery';
 
@@ -18,8 +19,8 @@ function toSession(userId: string, {data: user, error}: QueryState<User | null>)
     return {status: error ? 'unavailable' : 'loading', userId, user: null};
 }
 
-export function signOutMember(client: Client): Promise<void> {
-    return signOut(client.platform.backend.auth);
+export async function signOutMember(client: Client): Promise<void> {
+    await Promise.all([clearPendingLink(), signOut(client.platform.backend.auth)]);
 }
 
 /** Keeps the session store equal to the Firebase Auth user and their user document. */

@@ -1,12 +1,13 @@
-import {configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
-import {DARK_COLORS, LIGHT_COLORS} from './colors';
+import type {MD3Theme} from 'react-native-paper';
+// Paper's Babel plugin can rewrite only these names to single modules; any other import bundles the whole library.
+import {configureFonts, DefaultTheme} from 'react-native-paper';
+import {DARK_COLORS, LIGHT_COLORS, type Colors} from './colors';
 import {FONTS} from './tokens';
 
-const fonts = configureFonts({config: {fontFamily: FONTS.regular}});
+function createPaperTheme(colors: Colors, dark: boolean): MD3Theme {
+    const fonts = configureFonts({config: {fontFamily: FONTS.regular}});
+    return {...DefaultTheme, dark, fonts, colors: {...DefaultTheme.colors, ...colors}};
+}
 
-export const LIGHT_PAPER_THEME: MD3Theme = {
-    ...MD3LightTheme,
-    fonts,
-    colors: {...MD3LightTheme.colors, ...LIGHT_COLORS},
-};
-export const DARK_PAPER_THEME: MD3Theme = {...MD3DarkTheme, fonts, colors: {...MD3DarkTheme.colors, ...DARK_COLORS}};
+export const LIGHT_PAPER_THEME = createPaperTheme(LIGHT_COLORS, false);
+export const DARK_PAPER_THEME = createPaperTheme(DARK_COLORS, true);

@@ -65,6 +65,10 @@ export function observeQuery<T>(
             emit({data: undefined, isFetching: false, error: new AppError('not-allowed', `Denied: key=${source.key}`)});
             return;
         }
+        if (error instanceof AppError) {
+            emit({isFetching: false, error});
+            return;
+        }
         crashReporter.captureError(error);
         emit({isFetching: false, error: new AppError('internal', `Query key=${source.key} failed`)});
     }
