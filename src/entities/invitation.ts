@@ -30,7 +30,7 @@ export const invitationSchema = z.object({
     recipient: z.string(),
     guestId: idSchema.nullable(),
     guestName: z.string().nullable(),
-    /** The HMAC of the code that was sent last. Null if the email belongs to a member, who needs no code. */
+    /** The HMAC of the single-use code. Null once the guest's account is deleted. */
     codeHash: z.string().nullable(),
     /** `joined` has a $0 ticket if `isHostPaid`, and otherwise has accepted but not paid. */
     status: z.enum(['sent', 'joined', 'paid', 'declined', 'expired', 'removed', 'cancelled']),

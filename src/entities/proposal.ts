@@ -179,6 +179,11 @@ export function getTotalCents({pricePerSeatCents, guestCount}: Omit<Terms, 'depo
     return pricePerSeatCents * guestCount;
 }
 
+/** Returns what is refunded of `paidCents` once the same seats cost `priceCents`. A rise is never charged. */
+export function getPriceDropCents(paidCents: number, priceCents: number): number {
+    return Math.max(0, paidCents - priceCents);
+}
+
 export function needsReacceptance(current: Terms, revised: Omit<Terms, 'depositCents'>): boolean {
     return revised.pricePerSeatCents > current.pricePerSeatCents || getTotalCents(revised) > getTotalCents(current);
 }

@@ -1,5 +1,6 @@
 import {APPROVED_CARD, PROCESSING_DURATION_MS} from '../../../dev/functions/fakePaymentGateway';
 import {createAcceptedBooking, readProposal, startDeposit} from '../../../dev/seed/bookingBuilders';
+import {createChef} from '../../../dev/seed/builders';
 import type {Proposal} from '../../../src/entities/proposal';
 import type {TestServer} from '../../support/testServer';
 import {
@@ -86,6 +87,12 @@ it('cannot be paid again while it is processing', async () => {
     await server.pay('host', await startDeposit(server, booking), 'process');
 
     await expect(startDeposit(server, booking)).rejects.toMatchObject({code: 'booking-payment-processing'});
+});
+
+it('cannot be paid to a chef who has been suspended', async () => {
+    await createChef(server, {id: 'chef', membership: 'suspended'});
+
+    await expect(startDeposit(server, booking)).rejects.toMatchObject({code: 'proposal-chef-unavailable'});
 });
 
 it('is paid without the host once a slow bank answers', async () => {

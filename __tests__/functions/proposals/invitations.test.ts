@@ -132,13 +132,13 @@ describe('a code', () => {
         expect(await redeemCode(guest.id, code)).toEqual(await redeemCode(guest.id, code));
     });
 
-    it('is replaced by a resend', async () => {
+    it('still works after a resend', async () => {
         const code = await inviteNonMember();
         const [invitation] = await listInvitations(server, booking.id);
 
         await server.call('host', 'resendInvitation', {invitationId: invitation!.id});
 
-        await expect(redeemCode(guest.id, code)).rejects.toMatchObject({code: 'invitation-code-invalid'});
+        expect(await redeemCode(guest.id, code)).toEqual({invitationId: invitation!.id});
     });
 
     it('is refused after ten wrong attempts', async () => {

@@ -10,7 +10,7 @@ import {consumeRateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/runTransaction';
 import type {Transaction} from '../core/Transaction';
 import {getInvitations} from './collections';
-import {hashInvitationCode} from './invitationDelivery';
+import {hashInvitationCode} from './invitationCode';
 import {assertInvitationOpen, runInvitationTransaction, saveInvitation} from './invitationStore';
 import {assertStatus} from './proposalStore';
 import {listActiveInvitations} from './seats';

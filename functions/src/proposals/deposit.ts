@@ -15,6 +15,7 @@ import {addRefund} from '../payments/refunds';
 import {getEventMessageDetails} from '../tickets/eventMessageDetails';
 import {getChargeFields} from './ledger';
 import {
+    assertChefActive,
     assertNotStarted,
     assertStatus,
     notifyParty,
@@ -40,6 +41,7 @@ export const startDepositPayment: CallableHandler<'startDepositPayment'> = async
         assertDepositPayable(proposal);
         assertNotStarted(proposal, transaction.now);
         assertTermsVersion(proposal, termsVersion, transaction.now);
+        await assertChefActive(transaction, proposal);
         const charge = await addCharge(transaction, `deposit-${proposalId}-${termsVersion}`, {
             ...getChargeFields(proposal),
             purpose: 'deposit',

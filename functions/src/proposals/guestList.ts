@@ -13,6 +13,7 @@ import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
 import type {Transaction} from '../core/Transaction';
 import {issueTicket, revokeTicket} from '../tickets/issueTicket';
 import {getInvitations} from './collections';
+import {deriveInvitationCode, hashInvitationCode} from './invitationCode';
 import {deliverInvitation, notifyInvitee} from './invitationDelivery';
 import {assertInvitationOpen, releaseSeat, runInvitationTransaction, saveInvitation} from './invitationStore';
 import {assertNotStarted, assertStatus, runProposalTransaction, saveProposal} from './proposalStore';
@@ -41,6 +42,8 @@ function startGuestList(proposal: Proposal, now: number): Proposal {
 
 function createInvitation(transaction: Transaction, proposal: Proposal, {name, email}: Guest): Invitation {
     const {hostId, hostName, chefName, title, cover, startsAt, city, state} = proposal;
+    const {config} = transaction.context;
+    const id = `invite-${getInvitations(transaction).doc().id}`;
     const isLate = isPastCutoff(proposal, transaction.now);
     return {
         hostId,
@@ -53,13 +56,13 @@ function createInvitation(transaction: Transaction, proposal: Proposal, {name, e
         state,
         name,
         email,
-        id: `invite-${getInvitations(transaction).doc().id}`,
+        id,
         proposalId: proposal.id,
         eventId: getProposalEventId(proposal.id),
         recipient: email,
         guestId: null,
         guestName: null,
-        codeHash: null,
+        codeHash: hashInvitationCode(config, deriveInvitationCode(config, id)),
         status: 'sent',
         // From the cutoff the host has paid for every empty seat.
         isHostPaid: isLate || proposal.fundingPlan === 'hostPays',
@@ -96,7 +99,8 @@ export const inviteGuests: CallableHandler<'inviteGuests'> = (context, {proposal
             listed
                 .filter(({email}) => email === guest.email)
                 .forEach(superseded => saveInvitation(transaction, {...superseded, status: 'removed'}));
-            await deliverInvitation(transaction, proposal, createInvitation(transaction, proposal, guest));
+            const invitation = saveInvitation(transaction, createInvitation(transaction, proposal, guest));
+            await deliverInvitation(transaction, proposal, invitation);
         }
         saveProposal(transaction, startGuestList(proposal, transaction.now));
         return {invitedCount: newGuests.length};

@@ -1,10 +1,4 @@
-import {randomInt} from 'node:crypto';
-import {
-    formatInvitationCode,
-    INVITATION_CODE_ALPHABET,
-    INVITATION_CODE_LENGTH,
-    type Invitation,
-} from '../../../src/entities/invitation';
+import {formatInvitationCode, type Invitation} from '../../../src/entities/invitation';
 import type {NotificationTopic} from '../../../src/entities/notification';
 import type {Proposal} from '../../../src/entities/proposal';
 import {isActiveMember} from '../../../src/entities/user';
@@ -13,25 +7,14 @@ import {formatPrice} from '../../../src/utils/formatMoney';
 import {formatArea, getFirstName} from '../../../src/utils/formatText';
 import {getIdentifierKey, getIdentifierOwners} from '../auth/identifierOwners';
 import {getUsers} from '../core/collections';
-import type {ServerConfig} from '../core/context';
-import {computeHmac} from '../core/hmac';
 import {addNotification, addOutgoingEmail} from '../core/notify';
 import type {Transaction} from '../core/Transaction';
-import {saveInvitation} from './invitationStore';
+import {deriveInvitationCode} from './invitationCode';
 
 interface InviteeMessage {
     topic: NotificationTopic;
     title: string;
     body: string;
-}
-
-export function hashInvitationCode(config: ServerConfig, code: string): string {
-    return computeHmac(config, `invitation:${code}`);
-}
-
-function generateCode(): string {
-    const pickCharacter = (): string => INVITATION_CODE_ALPHABET.charAt(randomInt(INVITATION_CODE_ALPHABET.length));
-    return Array.from({length: INVITATION_CODE_LENGTH}, pickCharacter).join('');
 }
 
 /** Returns the member who claimed `invitation`, or else the active member who owns its email. */
@@ -59,10 +42,7 @@ export async function notifyInvitee(
     }
 }
 
-/**
- * Saves and sends `invitation`. A member is known by their email and needs no code. Anyone else is emailed a new
- * single-use code, which replaces the previous one.
- */
+/** Sends `invitation`. A member is known by their email and needs no code; anyone else is emailed the code. */
 export async function deliverInvitation(
     transaction: Transaction,
     proposal: Proposal,
@@ -87,13 +67,11 @@ export async function deliverInvitation(
     };
     const userId = await findInviteeId(transaction, invitation);
     if (userId) {
-        saveInvitation(transaction, invitation);
         const topic = isReminder ? 'reminders' : 'bookings';
         addNotification(transaction, {...content, userId, topic, route: `invitation/${invitation.id}`});
         return;
     }
-    const code = generateCode();
-    saveInvitation(transaction, {...invitation, codeHash: hashInvitationCode(transaction.context.config, code)});
+    const code = deriveInvitationCode(transaction.context.config, invitation.id);
     addOutgoingEmail(transaction, {
         ...content,
         to: invitation.email,

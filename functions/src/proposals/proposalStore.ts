@@ -3,7 +3,9 @@ import {getEventCutoff} from '../../../src/entities/event';
 import type {NotificationTopic} from '../../../src/entities/notification';
 import {getProposalEventId, isProposalClosed, type Party, type Proposal} from '../../../src/entities/proposal';
 import {DAY_MS} from '../../../src/entities/time';
+import {getAccessLevel} from '../../../src/entities/user';
 import {assertParty} from '../core/access';
+import {getUsers} from '../core/collections';
 import type {CallerContext} from '../core/context';
 import {addNotification} from '../core/notify';
 import {runTransaction} from '../core/runTransaction';
@@ -66,6 +68,14 @@ export function assertStatus({id, status}: Proposal, ...allowedStatuses: Proposa
 export function assertNotStarted({id, startsAt}: Proposal, now: number): void {
     if (now >= startsAt) {
         throw new AppError('booking-started', `proposalId=${id} started at startsAt=${startsAt}`);
+    }
+}
+
+/** Keeps a host from committing to a chef who was suspended after making the offer. */
+export async function assertChefActive(transaction: Transaction, {chefId}: Proposal): Promise<void> {
+    const chef = await transaction.get(getUsers(transaction).doc(chefId));
+    if (!chef || getAccessLevel(chef) !== 'chef') {
+        throw new AppError('proposal-chef-unavailable', `chefId=${chefId} is not an active chef`);
     }
 }
 

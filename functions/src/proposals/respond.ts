@@ -6,7 +6,14 @@ import {formatArea, getFirstName} from '../../../src/utils/formatText';
 import {getEvents, getParticipants, getVenues} from '../core/collections';
 import type {CallableHandler} from '../core/feature';
 import {appendReason} from './cancellation';
-import {assertNotStarted, assertStatus, notifyParty, runProposalTransaction, saveProposal} from './proposalStore';
+import {
+    assertChefActive,
+    assertNotStarted,
+    assertStatus,
+    notifyParty,
+    runProposalTransaction,
+    saveProposal,
+} from './proposalStore';
 import {assertTermsVersion} from './terms';
 
 function createDraftEvent(proposal: Proposal, now: number): DinnerEvent {
@@ -46,6 +53,7 @@ export const acceptProposal: CallableHandler<'acceptProposal'> = (context, {prop
         assertStatus(proposal, 'sent');
         assertNotStarted(proposal, now);
         assertTermsVersion(proposal, termsVersion, now);
+        await assertChefActive(transaction, proposal);
         const event = createDraftEvent(proposal, now);
         transaction.set(getEvents(transaction).doc(event.id), event);
         transaction.set(getParticipants(transaction, event.id).doc(proposal.hostId), {id: proposal.hostId});

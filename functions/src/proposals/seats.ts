@@ -3,7 +3,7 @@ import {AppError} from '../../../src/entities/errors';
 import {getAvailableSeatCount} from '../../../src/entities/event';
 import type {Invitation} from '../../../src/entities/invitation';
 import type {Payment} from '../../../src/entities/payment';
-import {getProposalEventId, type Proposal} from '../../../src/entities/proposal';
+import {getPriceDropCents, getProposalEventId, type Proposal} from '../../../src/entities/proposal';
 import type {Ticket} from '../../../src/entities/ticket';
 import {formatCents, formatPrice} from '../../../src/utils/formatMoney';
 import {getEvents, getTickets} from '../core/collections';
@@ -84,13 +84,14 @@ export function listActiveInvitations(transaction: Transaction, proposal: Propos
     );
 }
 
-/** Refunds what `ticket` cost above the booking's current price. A guest never pays the difference of a rise. */
+/** Refunds what `ticket` cost above the booking's current price.  */
 export async function refundPriceDrop(transaction: Transaction, proposal: Proposal, ticket: Ticket): Promise<void> {
     const amountCents = ticket.seats * proposal.pricePerSeatCents;
-    if (!ticket.paymentId || ticket.amountCents <= amountCents) {
+    const dropCents = getPriceDropCents(ticket.amountCents, amountCents);
+    if (!ticket.paymentId || dropCents === 0) {
         return;
     }
-    const refundCents = await addRefund(transaction, ticket.paymentId, ticket.amountCents - amountCents);
+    const refundCents = await addRefund(transaction, ticket.paymentId, dropCents);
     await transaction.update(getTickets(transaction).doc(ticket.id), {amountCents});
     const invitationReference = getInvitations(transaction).doc(ticket.id);
     if (await transaction.get(invitationReference)) {

@@ -13,7 +13,7 @@ const STATUS_MESSAGES: Record<string, string> = {
 export const proposalsErrors = defineErrors({
     'proposal-status': ({status}) => STATUS_MESSAGES[String(status)] ?? 'This booking has changed.',
     'proposal-date-invalid': 'Choose a time in the future, within the next year.',
-    'proposal-chef-unavailable': 'This chef isn’t taking requests right now.',
+    'proposal-chef-unavailable': 'This chef isn’t taking bookings right now.',
     'proposal-own-kitchen': 'You can’t book yourself. Choose another chef.',
     'proposal-host-unavailable': 'You can start a proposal only for a current member who has booked you before.',
     'proposal-menu-unavailable': 'That menu is no longer available. Choose another.',
@@ -38,7 +38,7 @@ export const proposalsErrors = defineErrors({
     'deposit-already-paid': 'The deposit is already paid.',
     'deposit-locked': 'The deposit can’t change once the host has paid it.',
     'balance-not-due': 'There’s no balance to pay.',
-    'invitation-code-invalid': 'We don’t recognize that code. Use the one in your latest invitation email.',
+    'invitation-code-invalid': 'We don’t recognize that code. Check it against your invitation email.',
     'invitation-claimed': 'Someone else has already used this invitation. Ask the host for your own.',
     'invitation-duplicate': 'You already have a place at this dinner.',
     'invitation-closed': 'This invitation is no longer open. Ask the host for a new one.',

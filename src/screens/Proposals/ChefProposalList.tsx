@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {SingleSelectChips, toOptions} from '../../components/Chip';
 import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
@@ -9,6 +9,7 @@ import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
 import {createChefProposalsQuery} from '../../services/proposals';
+import {SCREEN_PADDING} from '../../styles/tokens';
 import {BookingRowView} from './lists/BookingRowView';
 import {createProposalRows, getRowKind} from './lists/proposalRows';
 
@@ -72,7 +73,13 @@ export function ChefProposalList(): ReactElement {
             getItemType={getRowKind}
             separator="none"
             header={
-                <SingleSelectChips<Filter> options={toOptions(FILTER_LABELS)} value={filter} onChange={setFilter} />
+                <ScrollView
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    style={styles.filters}
+                    contentContainerStyle={styles.filterContent}>
+                    <SingleSelectChips<Filter> options={toOptions(FILTER_LABELS)} value={filter} onChange={setFilter} />
+                </ScrollView>
             }
             footer={rows?.length ? footer : null}
             empty={<EmptyState {...empty} action={startProposal} />}
@@ -80,4 +87,8 @@ export function ChefProposalList(): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({footer: {paddingTop: 12}});
+const styles = StyleSheet.create({
+    filters: {marginHorizontal: -SCREEN_PADDING},
+    filterContent: {paddingHorizontal: SCREEN_PADDING},
+    footer: {paddingTop: 12},
+});

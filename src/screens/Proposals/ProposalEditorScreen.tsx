@@ -8,6 +8,7 @@ import {getEventCutoff} from '../../entities/event';
 import {
     canChangeTerms,
     canReplaceMenu,
+    getPriceDropCents,
     isDepositLocked,
     isPastCutoff,
     needsReacceptance,
@@ -18,6 +19,7 @@ import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useTopBarTitle} from '../../hooks/useTopBar';
 import {formatDeadline} from '../../utils/formatDate';
+import {formatCents, formatPrice} from '../../utils/formatMoney';
 import {getFirstName} from '../../utils/formatText';
 import {BriefCard} from './BriefCard';
 import {DinnerHeader} from './DinnerHeader';
@@ -64,6 +66,13 @@ function OfferEditor({proposal, now}: {proposal: Proposal; now: number}): ReactE
     );
 }
 
+function describeReduction(proposal: Proposal, revisedPriceCents = proposal.pricePerSeatCents): string {
+    const refundCents = getPriceDropCents(proposal.pricePerSeatCents, revisedPriceCents);
+    return refundCents > 0 && proposal.guestPaymentsCents > 0
+        ? `This applies at once. Each guest who paid ${formatPrice(proposal.pricePerSeatCents)} gets ${formatCents(refundCents)} back.`
+        : 'A lower price or total applies at once. A higher one needs the host’s approval.';
+}
+
 function RevisionEditor({proposal}: {proposal: Proposal}): ReactElement {
     const navigation = useNavigation();
     const submission = useCallable('reviseBookingTerms');
@@ -98,7 +107,7 @@ function RevisionEditor({proposal}: {proposal: Proposal}): ReactElement {
                 message={
                     needsAnswer
                         ? `This raises the price or the total, so the current terms stand until ${hostName} accepts. Guests who have paid won’t pay more.`
-                        : 'A lower price or total applies at once, and guests who paid more are refunded the difference.'
+                        : describeReduction(proposal, form.seatTerms?.pricePerSeatCents)
                 }
             />
             <DiscardGuard isDirty={isDirty} />

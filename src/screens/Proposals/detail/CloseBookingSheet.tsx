@@ -52,6 +52,9 @@ function RefundPreview({proposal, party, amounts}: BookingView & {amounts: Booki
 }
 
 function describeOutcome({proposal}: BookingView, {retainedCents}: BookingCancellation): string {
+    if (proposal.depositStatus === 'processing') {
+        return 'The deposit is still with the bank. If it clears, it’s refunded in full.';
+    }
     if (!proposal.depositPaid) {
         return 'Nothing has been paid, so nothing is charged. This can’t be undone.';
     }

@@ -11,8 +11,8 @@ import type {BriefFormValues} from '../../../entities/proposalForms';
 type BriefControl = Control<BriefFormValues, unknown, Brief>;
 
 const SUGGESTIONS = {
-    occasion: ['Birthday', 'Anniversary', 'Holiday', 'Just because'],
-    cuisine: ['Chef’s choice', 'Italian', 'Seafood', 'Vegetarian'],
+    occasion: ['Birthday', 'Anniversary', 'Holiday'],
+    cuisine: ['Chef’s choice', 'Italian', 'Seafood'],
 };
 
 function SuggestedField({

@@ -99,7 +99,7 @@ export function OfferFields({
                     <RadioCard
                         icon="lock-outline"
                         title="Private"
-                        subtitle="Only the people whom the host invites."
+                        subtitle="Only the host’s own guests."
                         isSelected={visibility === 'private'}
                         onPress={() => choices.update({visibility: 'private'})}
                     />

@@ -90,9 +90,7 @@ export function RequestReviewStep({
                         />
                     )}
                 </DividedList>
-                <Text variant="secondary">
-                    Asking is free. You pay nothing until you accept a proposal and its deposit.
-                </Text>
+                <Text variant="secondary">Asking is free. You pay a deposit only after you accept a proposal.</Text>
             </Section>
         </Screen>
     );

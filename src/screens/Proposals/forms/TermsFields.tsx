@@ -4,6 +4,7 @@ import {useController, useForm, useWatch, type UseFormReturn} from 'react-hook-f
 import {ValueRow} from '../../../components/AmountRow';
 import {Card} from '../../../components/Card';
 import {FormTextField} from '../../../components/form/TextField';
+import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {getTotalCents, type Terms} from '../../../entities/proposal';
@@ -63,6 +64,9 @@ export function TermsFields({
                             label="Deposit"
                             hint={isDepositLocked ? 'Paid, so it’s fixed' : undefined}
                             readOnly={isDepositLocked}
+                            trailing={
+                                isDepositLocked && <Icon name="lock-outline" size={20} color="onSurfaceVariant" />
+                            }
                             prefix="$"
                             keyboardType="decimal-pad"
                         />
@@ -75,11 +79,11 @@ export function TermsFields({
                 onChange={guestCount.onChange}
             />
             <Card gap={4}>
-                <ValueRow isTotal label="You’re paid" value={seatTerms ? formatCents(getTotalCents(seatTerms)) : '—'} />
+                <ValueRow isTotal label="Your total" value={seatTerms ? formatCents(getTotalCents(seatTerms)) : '—'} />
                 <Text variant="secondary">
                     {isPrepaid
                         ? 'The host pays all of it to confirm.'
-                        : 'However many guests come. The deposit counts toward it.'}
+                        : 'You’re paid this however many guests come. It includes the deposit.'}
                 </Text>
             </Card>
         </Column>
