@@ -10,7 +10,7 @@ import {findText, getVisibleScreen, launchApp, press, pressTab, typeText} from '
 
 const server = setUpEmulatorServer();
 
-const DINNER_CARD = /Sunday Supper.*a seat/;
+const DINNER_CARD = 'Sunday Supper';
 
 async function createDinner(overrides: Partial<DinnerEvent> = {}) {
     const [member, chef] = await Promise.all([createMember(server), createChef(server)]);
@@ -140,7 +140,7 @@ describe('the venue', () => {
         await app.setDevice({isOnline: false});
 
         await pressTab('Bookings');
-        await press(/Sunday Supper.*1 seat/);
+        await press('1 seat · Providence, RI');
 
         expect(await findText('48 Transit Street')).toBeOnTheScreen();
     });

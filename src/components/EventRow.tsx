@@ -11,7 +11,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 interface EventRowProps {
-    event: DinnerEvent;
+    event: Pick<DinnerEvent, 'title' | 'cover' | 'startsAt' | 'chefName' | 'city' | 'state'>;
     /** Defaults to the chef and the area. */
     subtitle?: string;
     tag?: TagProps;

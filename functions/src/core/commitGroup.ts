@@ -80,6 +80,6 @@ export async function commitGroup(members: GroupMember[]): Promise<Outcome[]> {
             await sleep(Math.random() * Math.min(MAX_BACKOFF_MS, BASE_BACKOFF_MS * 2 ** attempt));
         }
     }
-    const error = new AppError('busy', `Transaction conflicted in all attemptCount=${MAX_ATTEMPT_COUNT} attempts`);
-    return members.map(() => ({error}));
+    const busyError = new AppError('busy', `Transaction conflicted in all attemptCount=${MAX_ATTEMPT_COUNT} attempts`);
+    return members.map(() => ({error: busyError}));
 }

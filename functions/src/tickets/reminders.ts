@@ -28,11 +28,16 @@ export function scheduleNextReminder(
 /** A run that is late for both reminders sends only the later one, which also holds the address. */
 async function addReminderNotification(transaction: Transaction, event: DinnerEvent, userId: string): Promise<void> {
     const {details, calendarEntry} = await getEventMessageDetails(transaction, event);
-    const content = {userId, details, route: `event/${event.id}`, actionLabel: 'Get directions'} as const;
+    const content = {
+        userId,
+        topic: 'reminders',
+        details,
+        route: `event/${event.id}`,
+        actionLabel: 'Get directions',
+    } as const;
     if (transaction.now < event.startsAt - DAY_MS) {
         addNotification(transaction, {
             ...content,
-            topic: 'tickets',
             title: `Here’s the address for ${event.title}`,
             body: `Dinner is at ${calendarEntry?.location} on ${formatDeadline(event.startsAt)}.`,
             calendarEntry,
@@ -42,7 +47,6 @@ async function addReminderNotification(transaction: Transaction, event: DinnerEv
     const day = getClubDate(event.startsAt) === getClubDate(transaction.now) ? 'today' : 'tomorrow';
     addNotification(transaction, {
         ...content,
-        topic: 'reminders',
         title: `${event.title} is ${day}`,
         body: `See you at ${formatTime(event.startsAt)}, at ${calendarEntry?.location}.`,
     });
