@@ -4,8 +4,6 @@ import {NO_ALLERGIES} from '../../../src/entities/allergies';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 import {createEventsFixture, CUTOFF, END, type EventsFixture} from './eventsFixture';
 
-jest.mock('firebase-functions/logger', () => ({...jest.requireActual('firebase-functions/logger'), error: jest.fn()}));
-
 let server: TestServer;
 let fixture: EventsFixture;
 let eventId: string;
@@ -15,6 +13,8 @@ setUpTestServer(async testServer => {
     eventId = await fixture.createPublishedDinner();
     await fixture.sellTicket(eventId, 'dana', {id: 'danaTicket', seats: 2});
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const cancelDinner = (expectedRefundCents: number, reason = '') =>
     server.call('chef', 'cancelDinner', {eventId, reason, expectedRefundCents});
@@ -93,6 +93,7 @@ it('does not refund a ticket that its buyer already refunded twice', async () =>
 });
 
 it('completes a refund that the gateway refused at the next reconciliation', async () => {
+    jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation();
     jest.spyOn(server.paymentGateway, 'refundCharge').mockRejectedValueOnce(new Error('The gateway is unavailable'));
     await cancelDinner(17000);
     expect(server.getGatewayNetCents()).toBe(17000);

@@ -67,6 +67,15 @@ describe('creating a dinner', () => {
         expect(await listDocuments(getEvents(server))).toHaveLength(1);
     });
 
+    it('accepts a repeated request for a dinner that was published inside 72 hours', async () => {
+        const {id: menuId} = await createPublishedMenu(server, 'chef');
+        const request = {eventId: 'dinner-retried', menuId, details: createDinnerDetails(server, {date: '2027-01-12'})};
+        await server.call('chef', 'saveDinner', request);
+        await server.call('chef', 'publishDinner', {eventId: 'dinner-retried'});
+
+        await expect(server.call('chef', 'saveDinner', request)).resolves.toEqual({});
+    });
+
     it.each([
         ['2027-03-15', '19:00', '2027-03-15T23:00:00Z'],
         ['2027-11-07', '01:30', '2027-11-07T05:30:00Z'],

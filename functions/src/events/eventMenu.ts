@@ -1,11 +1,12 @@
 import {isDeepStrictEqual} from 'node:util';
-import {ALLERGEN_LABELS, type Allergen} from '../../../src/entities/allergies';
+import type {Allergen} from '../../../src/entities/allergies';
 import {canSwapMenu} from '../../../src/entities/dinner';
 import {AppError} from '../../../src/entities/errors';
 import type {DinnerEvent} from '../../../src/entities/event';
 import {findAddedAllergens, type MenuContent} from '../../../src/entities/menu';
 import {listBuyerIds} from '../../../src/entities/roster';
-import {formatList, getFirstName} from '../../../src/utils/formatText';
+import {formatAllergenList} from '../../../src/utils/formatMenu';
+import {getFirstName} from '../../../src/utils/formatText';
 import {getEvents, getVenues} from '../core/collections';
 import type {CallableHandler} from '../core/feature';
 import {runTransaction} from '../core/runTransaction';
@@ -23,7 +24,6 @@ function differsForGuests(previous: MenuContent | null, current: MenuContent): b
 
 async function notifyOfMenuChange(transaction: Transaction, event: DinnerEvent, added: Allergen[]): Promise<void> {
     const change = `${getFirstName(event.chefName)} changed the menu for ${event.title}.`;
-    const addedLabels = formatList(added.map(allergen => ALLERGEN_LABELS[allergen].toLowerCase()));
     const buyerIds = listBuyerIds(await listPaidTickets(transaction, event.id));
     if (added.length === 0) {
         // A host, who reads the venue, gets the proposal's own notification.
@@ -42,7 +42,7 @@ async function notifyOfMenuChange(transaction: Transaction, event: DinnerEvent, 
     // The topic differs so that a member who muted chef updates still hears about an allergen.
     await notifyGuests(transaction, event, buyerIds, {
         topic: 'tickets',
-        title: `The menu now includes ${addedLabels}`,
+        title: `The menu now includes ${formatAllergenList(added)}`,
         body: `${change} ${nextStep}`,
     });
 }

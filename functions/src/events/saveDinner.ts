@@ -157,7 +157,7 @@ export const saveDinner: CallableHandler<'saveDinner'> = async (context, input) 
             assertNotHosted(existing);
             assertEditable(existing, transaction.now);
             const updated = await updateDinner(transaction, existing, details);
-            if (menuId) {
+            if (menuId && menuId !== existing.menuId) {
                 await swapMenu(transaction, updated, menuId);
             }
         } else {

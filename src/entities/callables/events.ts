@@ -43,7 +43,7 @@ export const eventsCallables = defineCallables({
 
     /**
      * Creates a draft if `eventId` is new, which must then start with `DINNER_ID_PREFIX`. `menuId` is the library menu
-     * to copy; null keeps the dinner's own menu.
+     * to copy; null, or the id that it was copied from, keeps the dinner's own menu.
      */
     saveDinner: {
         access: 'chef',

@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
 import {Notice} from '../../components/Notice';
-import {ALLERGEN_LABELS} from '../../entities/allergies';
 import type {DinnerEvent} from '../../entities/event';
-import {findAddedAllergens} from '../../entities/menu';
 import {createBlankMenuDraft, menuDraftSchema} from '../../entities/menuDraft';
 import type {RecipeLines} from '../../entities/recipe';
 import {useCallable} from '../../hooks/useAction';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useStoredDraft} from '../../hooks/useStoredDraft';
 import {formatDollarText} from '../../utils/formatMoney';
-import {formatList} from '../../utils/formatText';
+import {AddedAllergensNotice} from './AddedAllergensNotice';
 import {MenuEditor} from './menu/MenuEditor';
 import {RecipeLoader} from './menu/RecipeLoader';
 import {useMenuValidation} from './menu/useMenuValidation';
@@ -29,10 +27,6 @@ function EventMenuEditor({event, lines}: {event: DinnerEvent; lines: RecipeLines
     });
     const {errors, firstError, validate} = useMenuValidation(draft.value);
     const save = useCallable('saveEventMenu');
-    const hasGuests = event.seatsSold > 0;
-    const addedLabels = findAddedAllergens(event.menu, draft.value).map(allergen =>
-        ALLERGEN_LABELS[allergen].toLowerCase(),
-    );
 
     async function submitMenu(): Promise<void> {
         const content = validate('complete');
@@ -45,13 +39,7 @@ function EventMenuEditor({event, lines}: {event: DinnerEvent; lines: RecipeLines
 
     const footer = (
         <>
-            {hasGuests && addedLabels.length > 0 && (
-                <Notice
-                    tone="warning"
-                    icon="alert-circle"
-                    message={`You’re adding ${formatList(addedLabels)}. Guests are told, and can ask for a refund.`}
-                />
-            )}
+            <AddedAllergensNotice event={event} menu={draft.value} />
             <SubmitButtonPair
                 primary={{label: 'Save menu', isLoading: save.isPending, onPress: submitMenu}}
                 secondary={null}
@@ -59,7 +47,7 @@ function EventMenuEditor({event, lines}: {event: DinnerEvent; lines: RecipeLines
             />
         </>
     );
-    const audience = hasGuests ? ' Guests are told when the dishes change.' : '';
+    const audience = event.seatsSold > 0 ? ' Guests are told when the dishes change.' : '';
     return (
         <MenuEditor
             draft={draft}

@@ -26,7 +26,7 @@ interface MenuEditorProps {
     /** False for a dinner's own menu, whose cover and price belong to the dinner. */
     hasCoverAndPrice: boolean;
     onUploadingChange?(isUploading: boolean): void;
-    /** Shown above the form. */
+    /** Shown above the form, unless restored edits are announced there. */
     notice?: ReactNode;
     footer: ReactNode;
 }
@@ -55,14 +55,15 @@ export function MenuEditor({
     }
     return (
         <Screen footer={footer} offlineDetail="your changes stay on this phone">
-            {draft.isRestored && (
+            {draft.isRestored ? (
                 <Notice
                     icon="history"
                     message="We kept your unsaved changes from last time."
                     action={{label: 'Discard them', onPress: draft.revert}}
                 />
+            ) : (
+                notice
             )}
-            {notice}
             {hasCoverAndPrice && (
                 <CoverField
                     value={menu.cover}

@@ -23,7 +23,7 @@ export function AllergySummary({tickets, menu}: {tickets: Ticket[]; menu: MenuCo
                     const subtitle = (
                         <>
                             <Text variant="secondary" color="onSurface">
-                                {hasConflict ? `In ${formatList(dishNames)}` : 'No dish is tagged with it'}
+                                {hasConflict ? `On the menu: ${dishNames.join(', ')}` : 'No dish is tagged with it'}
                             </Text>
                             <Text variant="secondary">{formatList(guestNames)}</Text>
                         </>

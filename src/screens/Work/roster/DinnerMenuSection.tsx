@@ -15,6 +15,7 @@ import {useNavigation} from '../../../hooks/useNavigation';
 import {useNow} from '../../../hooks/useNow';
 import {formatDeadline} from '../../../utils/formatDate';
 import {formatMenuSize} from '../../../utils/formatMenu';
+import {AddedAllergensNotice} from '../AddedAllergensNotice';
 
 /** Leaves time for the picker or the Menu Builder to close, since iOS presents one modal at a time. */
 const CONFIRMATION_DELAY_MS = 5 * DISMISSAL_DELAY_MS;
@@ -71,6 +72,7 @@ function SwapMenuRow({event}: {event: DinnerEvent}): ReactElement {
                     confirmLabel="Use this menu"
                     action={swap}
                     onConfirm={confirmSwap}>
+                    <AddedAllergensNotice event={event} menu={selectedMenu} />
                     <MenuCard menu={selectedMenu} />
                 </ConfirmSheet>
             )}
