@@ -13,8 +13,10 @@
         return exists(/databases/$(database)/documents/blocks/$(userId + '_' + blockedId));
       }
 
-      function isUnblocked(partyIds) {
-        return !hasBlock(partyIds[0], partyIds[1]) && !hasBlock(partyIds[1], partyIds[0]);
+      function isRecipientReachable(partyIds) {
+        let recipientId = isUser(partyIds[0]) ? partyIds[1] : partyIds[0];
+        return exists(/databases/$(database)/documents/users/$(recipientId))
+          && !hasBlock(request.auth.uid, recipientId) && !hasBlock(recipientId, request.auth.uid);
       }
 
       function isOwnNewMessage(message) {
@@ -27,7 +29,7 @@
       match /messages/{messageId} {
         allow read: if isThreadParty();
         allow create: if isThreadParty() && messageId.matches('[A-Za-z0-9]{8,40}')
-          && isOwnNewMessage(request.resource.data) && isUnblocked(getPartyIds());
+          && isOwnNewMessage(request.resource.data) && isRecipientReachable(getPartyIds());
       }
 
       match /threadStates/{userId} {

@@ -82,6 +82,12 @@ it('refuses messages from a suspended party', async () => {
     expect(await listSenders('proposals/p')).toEqual(['chef']);
 });
 
+it('refuses messages to a deleted account', async () => {
+    await writeDocuments({'proposals/p': {hostId: 'deleted', chefId: 'chef'}});
+
+    expect(await listSenders('proposals/p')).toEqual([]);
+});
+
 it('has no thread under another collection', async () => {
     await writeDocuments({'menus/m': {guestId: 'owner', chefId: 'chef'}});
 

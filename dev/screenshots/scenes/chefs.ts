@@ -15,6 +15,19 @@ async function browseChefs(phone: PhonePage): Promise<void> {
 
 export const chefsScenes: Scene[] = [
     {name: 'find', route: 'Chefs/Find', userId: 'dana', prepare: phone => phone.tapTab('Chefs')},
+    {
+        name: 'find-following',
+        route: 'Chefs/Find',
+        userId: 'sam',
+        async prepare(phone) {
+            await openKitchen(phone, 'theo');
+            await phone.tap('Follow');
+            await phone.waitForText('Following');
+            await phone.tap('Back');
+            await phone.tapTab('Chefs');
+            await phone.scrollToText('Theo Marchand');
+        },
+    },
     {name: 'browse', route: 'Chefs/Browse', userId: 'dana', prepare: browseChefs},
     {
         name: 'browse-no-match',
@@ -37,6 +50,12 @@ export const chefsScenes: Scene[] = [
         },
     },
     {name: 'kitchen-applicant', route: 'Chefs/Kitchen', userId: 'paula', prepare: phone => openKitchen(phone, 'leo')},
+    {
+        name: 'kitchen-gone',
+        route: 'Chefs/Kitchen',
+        userId: 'dana',
+        prepare: phone => phone.open('Chefs/Kitchen', {chefId: 'deleted'}),
+    },
     {
         name: 'menu',
         route: 'Chefs/Menu',
@@ -65,6 +84,19 @@ export const chefsScenes: Scene[] = [
             await openKitchen(phone);
             await phone.tap('Edit kitchen page');
             await phone.waitForText('About your cooking');
+        },
+    },
+    {
+        name: 'kitchen-saved',
+        route: 'Chefs/Kitchen',
+        userId: 'leo',
+        async prepare(phone) {
+            await openKitchen(phone, 'leo');
+            await phone.tap('Edit kitchen page');
+            await phone.fill('Another cuisine', 'Sicilian');
+            await phone.tap('Add');
+            await phone.tap('Save kitchen page');
+            await phone.waitForText('Your kitchen page is saved.');
         },
     },
     {

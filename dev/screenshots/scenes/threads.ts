@@ -1,4 +1,6 @@
+import {HOUR_MS} from '../../../src/entities/time';
 import type {PhonePage} from '../../browser/PhonePage';
+import {createMessage} from '../../seed/threads';
 import type {Scene} from '../scene';
 
 async function openThread(phone: PhonePage): Promise<void> {
@@ -28,6 +30,41 @@ export const threadsScenes: Scene[] = [
             await phone.fill('Message', 'Is 4:30 early enough for you to set up?');
             await phone.tap('Send');
             await phone.waitForText('Not sent.');
+        },
+    },
+    {
+        name: 'message-reported',
+        route: 'Threads/Proposal',
+        userId: 'dana',
+        async prepare(phone) {
+            await openThread(phone);
+            await phone.tap(/without almonds/);
+            await phone.tap(/Report message/);
+            await phone.tap('Something else');
+            await phone.tap('Send report');
+            await phone.waitForText(/Our team will look into it/);
+        },
+    },
+    {
+        name: 'earlier-pages',
+        route: 'Threads/Proposal',
+        userId: 'sam',
+        async prepare(phone, server) {
+            const thread = {kind: 'proposal', id: 'samproposal'} as const;
+            await Promise.all(
+                Array.from({length: 45}, (_, index) =>
+                    createMessage(server, thread, {
+                        senderId: index % 3 === 0 ? 'ines' : 'sam',
+                        body: `Message ${index + 1}`,
+                        sentAt: server.clock.now() - (45 - index) * HOUR_MS,
+                        isDelivered: true,
+                    }),
+                ),
+            );
+            await phone.open('Threads/Proposal', {proposalId: thread.id});
+            for (const text of [/^Message 26$/, /^Message 6$/, /^Message 1$/]) {
+                await phone.scrollToText(text);
+            }
         },
     },
     {

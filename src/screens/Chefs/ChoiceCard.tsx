@@ -10,7 +10,7 @@ import type {Cover} from '../../entities/cover';
 interface ChoiceCardProps {
     title: string;
     description: string;
-    /** Shown side by side, like the places of a long table. */
+    /** Rendered side by side at equal widths. */
     covers: Cover[];
     onPress(): void;
 }

@@ -16,7 +16,7 @@ interface CuisinesFieldProps {
 
 /** Chips for the chef's cuisines and some suggestions, and a field that adds any other. */
 export function CuisinesField({value, error, onChange}: CuisinesFieldProps): ReactElement {
-    // A deselected cuisine keeps its chip, so the others do not move under the finger.
+    // A deselected cuisine keeps its chip, so it can be selected again.
     const [cuisines, setCuisines] = useState(() => [...new Set([...value, ...SUGGESTED_CUISINES])]);
     const [text, setText] = useState('');
     const typedCuisine = text.trim();

@@ -24,6 +24,7 @@ export function Composer({recipientName, outbox}: {recipientName: string; outbox
                 keyboardAppearance={isDark ? 'dark' : 'light'}
                 maxFontSizeMultiplier={2}
                 multiline
+                numberOfLines={outbox.draft ? undefined : 1}
                 maxLength={MAX_MESSAGE_LENGTH}
                 value={outbox.draft}
                 onChangeText={outbox.setDraft}

@@ -26,7 +26,7 @@ it.each([
     ['the same sender within five minutes', 'ines', '11T09:04', false],
     ['the same sender five minutes later', 'ines', '11T09:05', true],
     ['the other party', 'dana', '11T09:01', true],
-])('ends a group correctly before a message from %s', (_, senderId, time, expected) => {
+])('when the next message is from %s, sets isLastOfGroup', (_, senderId, time, expected) => {
     const rows = createThreadRows([createMessage(senderId, time), createMessage('ines', '11T09:00')], [], 'dana');
 
     expect(rows[1]?.isLastOfGroup).toBe(expected);
