@@ -1,4 +1,3 @@
-import type {CollectionReference} from 'firebase-admin/firestore';
 import {seedCommunity} from '../../../dev/seed/community';
 import {seedDinners} from '../../../dev/seed/dinners';
 import {seedMealPrep} from '../../../dev/seed/mealPrep';
@@ -8,17 +7,19 @@ import {seedPeople} from '../../../dev/seed/people';
 import {seedProposals} from '../../../dev/seed/proposals';
 import {seedThreads} from '../../../dev/seed/threads';
 import {requireDocument} from '../../../functions/src/core/collection';
-import {getUsers} from '../../../functions/src/core/collections';
+import {getTickets, getUsers} from '../../../functions/src/core/collections';
 import {FEATURES} from '../../../functions/src/features';
 import {
     cancelMealPrep,
     cancelPrivateDinner,
     cancelPublicDinner,
 } from '../../../functions/src/membership/backOffice/cancellations';
+import {refundPayment} from '../../../functions/src/membership/backOffice/payments';
 import {listCommitments} from '../../../functions/src/membership/listCommitments';
 import type {Commitment} from '../../../src/entities/membership';
 import {DAY_MS} from '../../../src/entities/time';
-import {formatDisplayName} from '../../../src/utils/formatText';
+import type {User} from '../../../src/entities/user';
+import {getFirstName} from '../../../src/utils/formatText';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 
 /** A host and guest, a meal prep subscriber, and a chef. */
@@ -36,27 +37,31 @@ async function populateClub() {
     await seedThreads(server, people);
 }
 
-/** Lists subcollections too, including those under a document that does not exist. */
-async function dumpCollections(collections: CollectionReference[]): Promise<{path: string; json: string}[]> {
-    const dumps = await Promise.all(
-        collections.map(async collection => {
-            const [{docs}, references] = await Promise.all([collection.get(), collection.listDocuments()]);
-            const subcollections = await Promise.all(references.map(reference => reference.listCollections()));
-            return [
-                ...docs.map(snapshot => ({path: snapshot.ref.path, json: JSON.stringify(snapshot.data())})),
-                ...(await dumpCollections(subcollections.flat())),
-            ];
-        }),
+/** Reads every document at any depth, with a query that the Admin SDK cannot express. */
+async function listAllDocuments() {
+    const root = `projects/${server.auth.app.options.projectId}/databases/(default)/documents`;
+    const response = await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${root}:runQuery`, {
+        method: 'POST',
+        headers: {authorization: 'Bearer owner', 'content-type': 'application/json'},
+        body: JSON.stringify({structuredQuery: {from: [{allDescendants: true}]}}),
+    });
+    const results = (await response.json()) as {document: {name: string; fields: object}}[];
+    return results.map(({document}) => ({
+        path: document.name.slice(root.length + 1),
+        json: JSON.stringify(document.fields),
+    }));
+}
+
+async function findPersonalData({name, phone, email, homeAddress}: User) {
+    const values = [name, getFirstName(name), phone!, email!, homeAddress!.line1];
+    const documents = await listAllDocuments();
+    return documents.flatMap(({path, json}) =>
+        values.filter(value => json.includes(value)).map(value => `${path}: ${value}`),
     );
-    return dumps.flat();
 }
 
-async function listPersonalData(userId: string) {
-    const {name, phone, email, homeAddress} = await requireDocument(getUsers(server).doc(userId));
-    return [name, formatDisplayName(name), phone!, email!, homeAddress!.line1];
-}
-
-async function cancelCommitment({kind, id}: Commitment, userId: string) {
+async function cancelCommitment({kind, id}: Commitment) {
+    const staff = {...server, operator: 'test'};
     const cancellations = {
         publicDinner: cancelPublicDinner,
         privateDinner: cancelPrivateDinner,
@@ -64,15 +69,14 @@ async function cancelCommitment({kind, id}: Commitment, userId: string) {
         subscriber: cancelMealPrep,
     };
     if (kind === 'ticket') {
-        await server.call(userId, 'refundTicket', {ticketId: id});
+        const {paymentId} = await requireDocument(getTickets(server).doc(id));
+        await refundPayment(staff, paymentId!, {reason: 'Leaving'});
     } else if (kind !== 'payment') {
-        await cancellations[kind]({...server, operator: 'test'}, id, 'Leaving the club');
+        await cancellations[kind](staff, id, 'Leaving');
     }
 }
 
-/** Runs every job, so that reminders and revealed addresses reach other members' notifications. */
-async function advanceDays(dayCount: number) {
-    server.advanceTime(dayCount * DAY_MS);
+async function runAllJobs() {
     for (const name of Object.keys(FEATURES.jobs)) {
         await server.runJob(name);
     }
@@ -80,21 +84,19 @@ async function advanceDays(dayCount: number) {
 
 it('leaves a deleted member’s name, phone, email and address in no document of the sample club', async () => {
     await populateClub();
-    const personalData = (await Promise.all(DELETED_USER_IDS.map(listPersonalData))).flat();
-    await advanceDays(5);
-    await advanceDays(60);
+    // Reminders and revealed addresses reach other members' notifications.
+    server.advanceTime(10 * DAY_MS);
+    await runAllJobs();
 
     for (const userId of DELETED_USER_IDS) {
+        const user = await requireDocument(getUsers(server).doc(userId));
         for (const commitment of await listCommitments(server, userId)) {
-            await cancelCommitment(commitment, userId);
+            await cancelCommitment(commitment);
         }
-        await server.call(userId, 'deleteAccount', {});
-    }
+        expect((await findPersonalData(user)).length).toBeGreaterThan(20);
 
-    const documents = await dumpCollections(await server.firestore.listCollections());
-    const leaks = documents.flatMap(({path, json}) =>
-        personalData.filter(value => json.includes(value)).map(value => `${path}: ${value}`),
-    );
-    expect(documents.length).toBeGreaterThan(500);
-    expect(leaks).toEqual([]);
+        await server.call(userId, 'deleteAccount', {});
+
+        expect(await findPersonalData(user)).toEqual([]);
+    }
 });

@@ -28,7 +28,11 @@ const COMMITMENT_KINDS: Record<Commitment['kind'], {instruction: string; icon: I
         icon: 'ticket-outline',
         linkKind: 'ticket',
     },
-    privateDinner: {instruction: 'Cancel this private dinner, or settle it', icon: 'home-heart', linkKind: 'proposal'},
+    privateDinner: {
+        instruction: 'Cancel this private dinner, or pay its balance if it’s over',
+        icon: 'home-heart',
+        linkKind: 'proposal',
+    },
     publicDinner: {instruction: 'Cancel this dinner you’re cooking', icon: 'chef-hat', linkKind: 'roster'},
     subscription: {
         instruction: 'Cancel your meal prep and let its notice run out',

@@ -10,7 +10,7 @@ import {deriveCover} from '../../entities/cover';
 import {getAccessLevel, type User} from '../../entities/user';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useQuery} from '../../hooks/useQuery';
-import {createProfileQuery} from '../../services/coreQueries';
+import {createChefQuery, createProfileQuery} from '../../services/coreQueries';
 import {createStylesHook} from '../../styles/theme';
 import {RADIUS} from '../../styles/tokens';
 import {formatMonth} from '../../utils/formatDate';
@@ -33,9 +33,10 @@ export function ProfileHeader({user}: {user: User}): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
     const {data: profile} = useQuery(createProfileQuery(user.id), {isOptional: true});
+    const {data: chef} = useQuery(user.roles.includes('chef') ? createChefQuery(user.id) : null, {isOptional: true});
     return (
         <Column gap={8}>
-            <CoverImage cover={deriveCover(user.id)} style={styles.cover} />
+            <CoverImage cover={chef?.cover ?? deriveCover(user.id)} style={styles.cover} />
             <Row align="flex-end" justify="space-between" style={styles.avatarRow}>
                 <View style={styles.avatarRing}>
                     <Avatar name={user.name} photoId={user.photoId} size={AVATAR_SIZE} />
