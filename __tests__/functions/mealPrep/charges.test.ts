@@ -6,9 +6,6 @@ import {Transaction} from '../../../functions/src/core/Transaction';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 import {createSubscriptionFixture, listNotificationTitles, type SubscriptionDriver} from './mealPrepFixture';
 
-// The injected failures are logged as errors.
-jest.mock('firebase-functions/logger', () => ({error: jest.fn(), info: jest.fn(), warn: jest.fn()}));
-
 const DATE = '2027-01-13';
 const DEADLINE = Date.parse('2027-01-11T00:00:00-05:00');
 
@@ -112,6 +109,9 @@ describe('a crash in the weekly charge', () => {
         ['before the gateway call', failBeforeGatewayCall],
         ['after the gateway call', failAfterGatewayCall],
     ] as const;
+
+    // The server logs each injected failure.
+    beforeEach(() => jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation());
 
     it('before the commit is made up by the next run', async () => {
         jest.spyOn(Transaction.prototype, 'commit').mockRejectedValueOnce(new Error('Injected failure'));

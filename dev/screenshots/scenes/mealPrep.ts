@@ -1,4 +1,9 @@
+import {chargeMealOrders} from '../../../functions/src/mealPrep/charges';
+import {DAY_MS} from '../../../src/entities/time';
 import type {PhonePage} from '../../browser/PhonePage';
+import {createMember} from '../../seed/builders';
+import {createPlan, startSubscription} from '../../seed/mealPrepBuilders';
+import {createContextAt} from '../../seed/seedContext';
 import type {Scene} from '../scene';
 
 const PLAN = {planId: 'inesWeeknights'};
@@ -110,6 +115,17 @@ const guestScenes: Scene[] = [
     createGuestScene('subscription-cancelling', 'lucia'),
     createGuestScene('subscription-declined', 'henry'),
     createGuestScene('cancel-sheet', 'marcus', /^Cancel subscription/),
+    {
+        name: 'pause-sheet-error',
+        route: 'MealPrep/Subscription',
+        userId: 'dana',
+        async prepare(phone) {
+            await phone.page.route('**/setSubscriptionPaused', request => request.abort());
+            await phone.open('MealPrep/Subscription', {subscriptionId: 'danaMeals'});
+            await tapAll(phone, /^Pause/, 'Pause meals');
+            await phone.waitForText('We couldn’t reach Tableleaf');
+        },
+    },
     createGuestScene('resume-sheet', 'tom', 'Resume meals'),
     createGuestScene('change-time-sheet', 'marcus', /^Day and time/, '11 AM – 1 PM'),
     {...createGuestScene('subscriber-details', 'dana', /^Address/), route: 'MealPrep/SubscriberDetails'},
@@ -126,7 +142,20 @@ const chefScenes: Scene[] = [
     createDashboardScene('dashboard', 'Work/Home', 'ines'),
     createDashboardScene('dashboard-empty', 'Work/Home', 'theo'),
     createDashboardScene('planner', 'MealPrep/Planner', 'ines', /This Week$/),
-    createDashboardScene('planner-empty', 'MealPrep/Planner', 'theo', /This Week$/),
+    {
+        name: 'planner-overdue',
+        route: 'MealPrep/Planner',
+        userId: 'hannah',
+        async prepare(phone, server) {
+            const earlier = createContextAt(server, server.clock.now() - 10 * DAY_MS);
+            const guest = await createMember(server, {name: 'Ruth Goldberg'});
+            await startSubscription(earlier, guest, await createPlan(earlier, {id: 'hannah'}, {mode: 'home'}));
+            await chargeMealOrders(server);
+            await phone.open('MealPrep/Planner');
+            await phone.waitForText('Overdue');
+        },
+    },
+    createDashboardScene('planner-empty', 'MealPrep/Planner', 'priya', /This Week$/),
     createDashboardScene('subscribers', 'MealPrep/Subscribers', 'ines', /Subscribers$/),
     createSubscriberScene('subscriber-pending', 'grace'),
     createSubscriberScene('subscriber-change-request', 'jun'),

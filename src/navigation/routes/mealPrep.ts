@@ -21,11 +21,11 @@ export const mealPrepRoutes = {
     }),
     'MealPrep/SubscriberDetails': defineScreen<{subscriptionId: string}>({
         load: () => require('../../screens/MealPrep/SubscriberDetailsScreen').SubscriberDetailsScreen,
-        title: 'Address and allergies',
+        title: 'Your details',
     }),
     'MealPrep/OrderHistory': defineScreen<{subscriptionId: string}>({
         load: () => require('../../screens/MealPrep/OrderHistoryScreen').OrderHistoryScreen,
-        title: 'Orders and charges',
+        title: 'Past orders',
     }),
     'MealPrep/OwnPlans': defineScreen({
         load: () => require('../../screens/MealPrep/OwnPlansScreen').OwnPlansScreen,

@@ -10,15 +10,17 @@ import {isSameDeliveryTime, type DeliveryTime} from '../../entities/mealPrepCale
 import {getFirstMovedDate} from '../../entities/mealPrepOrder';
 import {isTimeOffered} from '../../entities/mealPrepPlan';
 import {useCallable} from '../../hooks/useAction';
+import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
 import {createPlanQuery} from '../../services/mealPrep/planQueries';
-import {formatLongDate} from '../../utils/formatDate';
+import {formatShortDate} from '../../utils/formatDate';
 import {getFirstName} from '../../utils/formatText';
 import type {SubscriptionSheetProps} from './CancelSheet';
 import {DeliveryTimeFields} from './DeliveryTimeFields';
 
 export function ChangeTimeSheet({subscription, orders, onClose}: SubscriptionSheetProps): ReactElement {
+    const navigation = useNavigation();
     const now = useNow();
     const planQuery = useQuery(createPlanQuery(subscription.planId), {isOptional: true});
     const request = useCallable('requestDeliveryChange');
@@ -28,12 +30,19 @@ export function ChangeTimeSheet({subscription, orders, onClose}: SubscriptionShe
     const isNewTime = planQuery.data && isTimeOffered(planQuery.data, time) && !isSameDeliveryTime(subscription, time);
     const firstDate = getFirstMovedDate(orders, time, subscription.endsOn, now);
 
+    async function sendRequest(): Promise<void> {
+        if (await request.run({subscriptionId: subscription.id, time})) {
+            onClose();
+            navigation.showToast('Your request is sent.', 'positive');
+        }
+    }
+
     const footer = (
         <SubmitButton
             label="Send request"
             action={request}
             disabledReason={!isNewTime && 'Choose a different day or time slot.'}
-            onPress={async () => (await request.run({subscriptionId: subscription.id, time})) && onClose()}
+            onPress={sendRequest}
         />
     );
     return (
@@ -49,7 +58,7 @@ export function ChangeTimeSheet({subscription, orders, onClose}: SubscriptionShe
                     icon="calendar-check-outline"
                     message={
                         firstDate
-                            ? `If approved today, it starts ${formatLongDate(firstDate)}.`
+                            ? `If approved today, it starts ${formatShortDate(firstDate)}.`
                             : 'Your remaining orders can’t move to that time.'
                     }
                 />

@@ -10,7 +10,7 @@ import type {Subscription} from '../../entities/subscription';
 import {useCallable} from '../../hooks/useAction';
 import {useQuery} from '../../hooks/useQuery';
 import {createRefundableOrdersQuery} from '../../services/mealPrep/orderQueries';
-import {formatShortDate} from '../../utils/formatDate';
+import {formatMonthDay} from '../../utils/formatDate';
 import {formatCents} from '../../utils/formatMoney';
 import {getFirstName} from '../../utils/formatText';
 
@@ -82,7 +82,7 @@ export function CancelOrderSheet({order, onClose}: {order: MealPrepOrder; onClos
     return (
         <ConfirmSheet
             isOpen
-            title={`Cancel the order for ${formatShortDate(order.deliveryDate)}?`}
+            title={`Cancel the ${formatMonthDay(order.deliveryDate)} order?`}
             message={`We’ll tell ${name}, who won’t pay for that week. The other weeks stay as they are.`}
             onClose={onClose}
             isDestructive

@@ -15,34 +15,14 @@ import {ActivityRow} from './ActivityRow';
 import {StatusGrid} from './StatusGrid';
 import {useEndedAddressCleanup} from './useEndedAddressCleanup';
 
-function EmptyFeed(): ReactElement {
-    const navigation = useNavigation();
-    const plans = useQuery(createOwnPlansQuery());
-    if (plans.data?.length === 0) {
-        return (
-            <EmptyState
-                illustration="basket"
-                title="Cook for the week."
-                message="Open a plan, and members can subscribe to your meals."
-                action={{label: 'Create a plan', onPress: () => navigation.open('MealPrep/PlanEditor', {})}}
-            />
-        );
-    }
-    return (
-        <EmptyState
-            illustration="bell"
-            title="All quiet."
-            message="Messages, skips, pauses and changes from your subscribers show up here."
-        />
-    );
-}
-
 /** The Meal Prep segment of the Work tab: the status grid above the activity feed. */
 export function MealPrepDashboard(): ReactElement {
     const navigation = useNavigation();
     const isOnline = useIsOnline();
     const counts = useQuery(createStatusCountsQuery());
     const activities = useQuery(createActivityFeedQuery());
+    const plans = useQuery(activities.data?.length === 0 ? createOwnPlansQuery() : null);
+    const hasNoPlans = plans.data?.length === 0;
     useEndedAddressCleanup();
 
     function refreshDashboard(): void {
@@ -72,13 +52,27 @@ export function MealPrepDashboard(): ReactElement {
             <Section title="Activity" trailing={plansButton} />
         </Column>
     );
+    const empty = hasNoPlans ? (
+        <EmptyState
+            illustration="basket"
+            title="Cook for the week."
+            message="Open a plan, and members can subscribe to your meals."
+            action={{label: 'Create a plan', onPress: () => navigation.open('MealPrep/PlanEditor', {})}}
+        />
+    ) : (
+        <EmptyState
+            illustration="bell"
+            title="All quiet."
+            message="Messages, skips, pauses and changes from your subscribers show up here."
+        />
+    );
     return (
         <QueryList
             query={{...activities, refresh: refreshDashboard}}
             items={activities.data}
-            header={header}
+            header={hasNoPlans ? null : header}
             renderItem={activity => <ActivityRow activity={activity} />}
-            empty={<EmptyFeed />}
+            empty={empty}
         />
     );
 }

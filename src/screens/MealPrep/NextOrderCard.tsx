@@ -6,15 +6,14 @@ import {formatSlot} from '../../entities/mealPrepCalendar';
 import type {MealPrepOrder} from '../../entities/mealPrepOrder';
 import {createStylesHook} from '../../styles/theme';
 import {RADIUS} from '../../styles/tokens';
-import {formatLongDate, formatMonthDay} from '../../utils/formatDate';
+import {formatLongDate, formatShortDate} from '../../utils/formatDate';
 import {formatCents} from '../../utils/formatMoney';
-import {joinDetails} from '../../utils/formatText';
 import {formatOrderPayment, MODE_ICONS, VISIT_NOUNS} from './labels';
 
 export function NextOrderCard({order}: {order: MealPrepOrder}): ReactElement {
     const payment =
         order.paymentStatus === 'uncharged'
-            ? `${formatCents(order.amountCents)} to be charged ${formatMonthDay(order.skipDeadline)}`
+            ? `${formatCents(order.amountCents)} will be charged ${formatShortDate(order.skipDeadline)}`
             : formatOrderPayment(order);
     return (
         <Column gap={4} style={useStyles().card}>
@@ -23,7 +22,10 @@ export function NextOrderCard({order}: {order: MealPrepOrder}): ReactElement {
                 <Text variant="overline" color="primary">{`Next ${VISIT_NOUNS[order.mode]}`}</Text>
             </Row>
             <Text variant="heading">{formatLongDate(order.deliveryDate)}</Text>
-            <Text>{joinDetails(formatSlot(order.slot), payment)}</Text>
+            <Text variant="label">{formatSlot(order.slot)}</Text>
+            <Text variant="secondary" color="onSurface">
+                {payment}
+            </Text>
         </Column>
     );
 }

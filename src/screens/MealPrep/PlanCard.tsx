@@ -11,10 +11,10 @@ import {formatPrice} from '../../utils/formatMoney';
 import {formatArea, joinDetails} from '../../utils/formatText';
 import {formatDeliveryDays} from './labels';
 
-export function WeeklyPrice({cents, variant = 'label'}: {cents: number; variant?: 'label' | 'title'}): ReactElement {
+export function WeeklyPrice({cents}: {cents: number}): ReactElement {
     return (
         <Text variant="secondary">
-            <Text variant={variant}>{formatPrice(cents)}</Text> a week
+            <Text variant="label">{formatPrice(cents)}</Text> a week
         </Text>
     );
 }

@@ -21,7 +21,7 @@ import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
 import {useUser} from '../../hooks/useSession';
 import {createPlanQuery} from '../../services/mealPrep/planQueries';
-import {formatLongDate} from '../../utils/formatDate';
+import {formatShortDate} from '../../utils/formatDate';
 import {formatPrice} from '../../utils/formatMoney';
 import {getFirstName} from '../../utils/formatText';
 import {DeliveryTimeFields} from './DeliveryTimeFields';
@@ -116,7 +116,7 @@ function SubscribeForm({plan}: {plan: MealPrepPlan}): ReactElement {
                             <Notice
                                 tone="positive"
                                 icon="calendar-check-outline"
-                                message={`Your first ${VISIT_NOUNS[plan.mode]} can be ${formatLongDate(getFirstDeliveryDate(deliveryDay, now))}.`}
+                                message={`Your first ${VISIT_NOUNS[plan.mode]} can be ${formatShortDate(getFirstDeliveryDate(deliveryDay, now))}.`}
                             />
                         )}
                     </>

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {CoverThumbnail} from '../../components/CoverImage';
+import {Card} from '../../components/Card';
+import {CoverImage, CoverThumbnail} from '../../components/CoverImage';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {QueryList} from '../../components/QueryList';
@@ -18,29 +19,39 @@ import {joinDetails} from '../../utils/formatText';
 import {getStatusTag} from './labels';
 import {WeeklyPrice} from './PlanCard';
 
-function SubscriptionRow({subscription}: {subscription: Subscription}): ReactElement {
-    const navigation = useNavigation();
-    const {id, cover, planTitle, chefName, weeklyPriceCents, status, endsOn} = subscription;
-    const isOpen = isOpenSubscription(subscription);
-    const subtitle = (
-        <Column gap={6}>
-            <Text variant="secondary">{joinDetails(chefName, isOpen && formatDeliveryTime(subscription))}</Text>
-            <Row gap={8} wrap>
-                <Tag {...getStatusTag(subscription)} />
-                {status === 'cancelling' && endsOn ? (
-                    <Text variant="secondary">{`Ends ${formatMonthDay(endsOn)}`}</Text>
-                ) : (
-                    isOpen && <WeeklyPrice cents={weeklyPriceCents} />
-                )}
-            </Row>
-        </Column>
+interface ItemProps {
+    subscription: Subscription;
+    onPress(): void;
+}
+
+function CurrentSubscriptionCard({subscription, onPress}: ItemProps): ReactElement {
+    const {cover, planTitle, chefName, weeklyPriceCents, endsOn} = subscription;
+    return (
+        <Card gap={0} onPress={onPress} style={styles.card}>
+            <CoverImage cover={cover} style={styles.cover} />
+            <Column gap={3} style={styles.cardBody}>
+                <Text variant="overline" color="primary">
+                    {formatDeliveryTime(subscription)}
+                </Text>
+                <Text variant="heading">{planTitle}</Text>
+                <Text variant="secondary">{joinDetails(chefName, endsOn && `Ends ${formatMonthDay(endsOn)}`)}</Text>
+                <Row gap={8} wrap justify="space-between" style={styles.statusRow}>
+                    <Tag {...getStatusTag(subscription)} />
+                    <WeeklyPrice cents={weeklyPriceCents} />
+                </Row>
+            </Column>
+        </Card>
     );
+}
+
+function PastSubscriptionRow({subscription, onPress}: ItemProps): ReactElement {
     return (
         <ListRow
-            leading={<CoverThumbnail cover={cover} size={72} />}
-            title={planTitle}
-            subtitle={subtitle}
-            onPress={() => navigation.open('MealPrep/Subscription', {subscriptionId: id})}
+            isCompact
+            leading={<CoverThumbnail cover={subscription.cover} size={56} />}
+            title={subscription.planTitle}
+            subtitle={joinDetails(subscription.chefName, getStatusTag(subscription).label)}
+            onPress={onPress}
         />
     );
 }
@@ -58,7 +69,17 @@ export function SubscriptionList(): ReactElement {
         <QueryList
             query={subscriptions}
             items={items}
-            renderItem={subscription => <SubscriptionRow subscription={subscription} />}
+            separator="small"
+            renderItem={subscription => {
+                const Item = isOpenSubscription(subscription) ? CurrentSubscriptionCard : PastSubscriptionRow;
+                const params = {subscriptionId: subscription.id};
+                return (
+                    <Item
+                        subscription={subscription}
+                        onPress={() => navigation.open('MealPrep/Subscription', params)}
+                    />
+                );
+            }}
             footer={items?.length ? <Button {...browseAction} variant="secondary" style={styles.footer} /> : null}
             empty={
                 <EmptyState
@@ -72,4 +93,10 @@ export function SubscriptionList(): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({footer: {marginTop: 12}});
+const styles = StyleSheet.create({
+    card: {padding: 0, overflow: 'hidden'},
+    cover: {aspectRatio: 2},
+    cardBody: {padding: 16},
+    statusRow: {marginTop: 7},
+    footer: {marginTop: 16},
+});
