@@ -79,7 +79,7 @@ function getDepositStep({proposal, party, now}: TimelineInput): StepContent {
     }
     switch (proposal.depositStatus) {
         case 'processing':
-            return {state: 'processing', detail: 'Processing · the bank is confirming the payment'};
+            return {state: 'processing', detail: 'Processing at the bank'};
         case 'failed':
             return {
                 state: 'failed',

@@ -15,3 +15,8 @@ export function injectGatewayFailure({paymentGateway}: TestServer, method: Gatew
         throw new InjectedFailure(`method=${method} failed ${timing} the call`);
     }) as never);
 }
+
+/** A gateway call that fails after a commit is logged, which these tests cause on purpose. */
+export function silenceErrorLog() {
+    jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation();
+}

@@ -16,9 +16,9 @@ import {
     runJobAtCutoff,
     setUpBookingServer,
 } from './bookingFixture';
-import {injectGatewayFailure, InjectedFailure} from './gatewayFailure';
+import {injectGatewayFailure, InjectedFailure, silenceErrorLog} from './gatewayFailure';
 
-jest.mock('firebase-functions/logger');
+beforeAll(silenceErrorLog);
 
 let server: TestServer;
 setUpBookingServer(ready => (server = ready));

@@ -8,9 +8,9 @@ import {AppError} from '../../../src/entities/errors';
 import type {PaymentSession} from '../../../src/entities/payment';
 import {TEST_START, type TestServer} from '../../support/testServer';
 import {confirmBooking, createGuests, moveToCutoff, setUpBookingServer} from './bookingFixture';
-import {injectGatewayFailure, InjectedFailure} from './gatewayFailure';
+import {injectGatewayFailure, InjectedFailure, silenceErrorLog} from './gatewayFailure';
 
-jest.mock('firebase-functions/logger');
+beforeAll(silenceErrorLog);
 
 const GUEST_COUNT = 4;
 const DEPOSIT_CENTS = 15_000;
@@ -78,6 +78,7 @@ async function createScenario() {
     const delayedPayments: [string, PaymentSession][] = [];
     let expectedCents = 34_000;
     let isPastCutoff = false;
+    let failure: jest.SpyInstance | undefined;
 
     async function runStep(step: Step) {
         switch (step.kind) {
@@ -113,8 +114,9 @@ async function createScenario() {
                 return;
             }
             case 'failGateway':
-                jest.restoreAllMocks();
-                return injectGatewayFailure(server, step.method, step.timing);
+                failure?.mockRestore();
+                failure = injectGatewayFailure(server, step.method, step.timing);
+                return;
             case 'declineCard':
                 return server.paymentGateway.setSavedCard(hostId, DECLINED_CARD);
             case 'runJobs':
@@ -141,7 +143,7 @@ async function createScenario() {
         },
         /** Ends the outage, completes every payment and pays any balance that is due. */
         async drainPayments() {
-            jest.restoreAllMocks();
+            failure?.mockRestore();
             await server.paymentGateway.setSavedCard(hostId, APPROVED_CARD);
             await Promise.all([runStep({kind: 'finishPayments'}), runStep({kind: 'runJobs'})]);
             await server.runJob('reconcilePayments');

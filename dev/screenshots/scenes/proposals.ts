@@ -1,5 +1,5 @@
 import {advanceBookings} from '../../../functions/src/proposals/advanceBookings';
-import {addDays, DAY_MS, getClubDate, HOUR_MS} from '../../../src/entities/time';
+import {addDays, DAY_MS, getClubDate, getClubInstant} from '../../../src/entities/time';
 import type {PhonePage} from '../../browser/PhonePage';
 import {DECLINED_CARD} from '../../functions/fakePaymentGateway';
 import {
@@ -12,7 +12,11 @@ import {
 import {createContextAt} from '../../seed/seedContext';
 import type {Scene} from '../scene';
 
-const PARTIES = {hostId: 'dana', chefId: 'ines', menuId: 'littlenecks-menu'};
+function getEvening(dayCount: number): number {
+    return getClubInstant(addDays(getClubDate(Date.now()), dayCount), '18:30') as number;
+}
+
+const BIRTHDAY = {hostId: 'dana', chefId: 'ines', menuId: 'littlenecks-menu', startsAt: getEvening(33)};
 
 async function openBooking(phone: PhonePage, proposalId: string): Promise<void> {
     await phone.open('Proposals/Detail', {proposalId});
@@ -98,18 +102,18 @@ const depositScenes: Scene[] = [
         await phone.tap('Pay $250 deposit');
     }),
     createDetailScene('deposit-failed', 'dana', async (phone, server) => {
-        const booking = await createAcceptedBooking(server, PARTIES);
+        const booking = await createAcceptedBooking(server, BIRTHDAY);
         await server.pay('dana', await startDeposit(server, booking), 'decline');
         await openBooking(phone, booking.id);
     }),
     createDetailScene('deposit-processing', 'dana', async (phone, server) => {
-        const booking = await createAcceptedBooking(server, PARTIES);
+        const booking = await createAcceptedBooking(server, BIRTHDAY);
         await server.pay('dana', await startDeposit(server, booking), 'process');
         await openBooking(phone, booking.id);
     }),
     createDetailScene('deposit-paid', 'dana', phone => openBooking(phone, 'danasbookclub')),
     createDetailScene('deposit-refunded', 'dana', async (phone, server) => {
-        const {id: proposalId} = await createConfirmedBooking(server, PARTIES);
+        const {id: proposalId} = await createConfirmedBooking(server, BIRTHDAY);
         const reason = 'I’m so sorry. I’ve broken my wrist.';
         await server.call('ines', 'cancelBooking', {proposalId, reason, expectedRetainedCents: 0});
         await openBooking(phone, proposalId);
@@ -127,7 +131,7 @@ const detailScenes: Scene[] = [
         await phone.scrollToText('To finish');
     }),
     createDetailScene('revision', 'dana', async (phone, server) => {
-        const {id: proposalId} = await createConfirmedBooking(server, PARTIES);
+        const {id: proposalId} = await createConfirmedBooking(server, BIRTHDAY);
         await server.call('ines', 'reviseBookingTerms', {
             proposalId,
             terms: {...SAMPLE_TERMS, pricePerSeatCents: 9500},
@@ -136,15 +140,18 @@ const detailScenes: Scene[] = [
     }),
     createDetailScene('balance-due', 'dana', async (phone, server) => {
         const now = server.clock.now();
-        const {id} = await createConfirmedBooking(createContextAt(server, now - 8 * DAY_MS), PARTIES);
+        const {id} = await createConfirmedBooking(createContextAt(server, now - 8 * DAY_MS), {
+            ...BIRTHDAY,
+            startsAt: getEvening(2),
+        });
         await server.paymentGateway.setSavedCard('dana', DECLINED_CARD);
         await advanceBookings(server);
         await openBooking(phone, id);
     }),
     createDetailScene('late-terms-offline', 'dana', async (phone, server) => {
         const {id} = await createSentProposal(server, {
-            ...PARTIES,
-            startsAt: server.clock.now() + 50 * HOUR_MS,
+            ...BIRTHDAY,
+            startsAt: getEvening(2),
             offer: {terms: {...SAMPLE_TERMS, depositCents: 102_000}},
         });
         await openBooking(phone, id);
@@ -156,6 +163,20 @@ const detailScenes: Scene[] = [
     }),
     createDetailScene('gone', 'dana', phone => phone.open('Proposals/Detail', {proposalId: 'missing'})),
     createDetailScene('chef-request', 'ines', phone => openBooking(phone, 'marcusrequest')),
+    createDetailScene('chef-menu-attached', 'ines', async phone => {
+        await openBooking(phone, 'samproposal');
+        await phone.tap('Attach a menu');
+        await phone.tap(/Caldo Verde/);
+        await phone.scrollToText('Swap menu');
+    }),
+    createDetailScene('chef-started', 'ines', async phone => {
+        await phone.open('Proposals/New');
+        await phone.tap(/Dana Kim/);
+        await fillDinnerStep(phone);
+        await phone.tap('Continue');
+        await phone.tap('Send proposal');
+        await phone.waitForText('You started this');
+    }),
 ];
 
 const editorScenes: Scene[] = [
@@ -210,6 +231,21 @@ const guestScenes: Scene[] = [
         },
     },
     {
+        name: 'guests-remove',
+        route: 'Proposals/GuestList',
+        userId: 'dana',
+        async prepare(phone) {
+            await openGuestList(phone);
+            await phone.tap('Companions');
+            await phone.tap('Increase Companions');
+            await phone.tap('Save');
+            await phone.waitForText('With 1 companion');
+            await phone.tap(/Jun Li/);
+            await phone.tap(/Remove from the list/);
+            await phone.waitForText('Remove and refund $75.00');
+        },
+    },
+    {
         name: 'invitation',
         route: 'Proposals/Invitation',
         userId: 'marcus',
@@ -217,6 +253,18 @@ const guestScenes: Scene[] = [
             await openPrivateBookings(phone);
             await phone.tap(/Book Club Turns Ten/);
             await phone.waitForText('Your share is $75');
+        },
+    },
+    {
+        name: 'invitation-declined',
+        route: 'Proposals/Invitation',
+        userId: 'aisha',
+        async prepare(phone) {
+            await openPrivateBookings(phone);
+            await phone.tap(/Book Club Turns Ten/);
+            await phone.tap('I can’t make it');
+            await phone.tap('Give up my seat');
+            await phone.waitForText('Maybe next time.');
         },
     },
     {

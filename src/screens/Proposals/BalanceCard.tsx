@@ -29,9 +29,15 @@ function describeSettlement(proposal: Proposal): string {
         : `Charged to the saved card on ${deadline}.`;
 }
 
+export function BalanceRow({proposal, party}: {proposal: Proposal; party: Party}): ReactElement {
+    const balanceCents = calculateHostBalanceCents(proposal);
+    return (
+        <AmountRow isTotal label={getBalanceLabel(proposal, party, balanceCents < 0)} cents={Math.abs(balanceCents)} />
+    );
+}
+
 /** The total, less the deposit and what guests have paid: the running balance until settlement, and then its result. */
 export function BalanceCard({proposal, party}: {proposal: Proposal; party: Party}): ReactElement {
-    const balanceCents = calculateHostBalanceCents(proposal);
     const seats = `${formatPrice(proposal.pricePerSeatCents)} × ${formatCount(proposal.guestCount, 'guest')}`;
     return (
         <Card gap={8}>
@@ -41,11 +47,7 @@ export function BalanceCard({proposal, party}: {proposal: Proposal; party: Party
                 <AmountRow label="Paid by guests" cents={-proposal.guestPaymentsCents} />
             )}
             <Divider />
-            <AmountRow
-                isTotal
-                label={getBalanceLabel(proposal, party, balanceCents < 0)}
-                cents={Math.abs(balanceCents)}
-            />
+            <BalanceRow proposal={proposal} party={party} />
             {proposal.balanceStatus === 'upcoming' && !proposal.hasLateTerms && (
                 <Text variant="secondary">{describeSettlement(proposal)}</Text>
             )}

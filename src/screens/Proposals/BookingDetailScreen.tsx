@@ -50,13 +50,25 @@ function BookingDetail({proposal}: {proposal: Proposal}): ReactElement {
     const view = {proposal, party, now};
     const otherName = getPartyName(proposal, getOtherParty(party));
     const closeLabel = getCloseLabel(view);
-    const isBriefFirst = party === 'chef' && proposal.status === 'requested';
+    const needsAnswer = proposal.status === (party === 'chef' ? 'requested' : 'sent');
+    const isBriefFirst = party === 'chef' && needsAnswer;
     const canRevise = party === 'chef' && proposal.status === 'accepted' && canChangeTerms(proposal, now);
     const openEditor = (): void => navigation.open('Proposals/Editor', {proposalId});
     const openThread = (): void => navigation.open('Threads/Proposal', {proposalId});
 
+    const mainAction = renderMainAction(view, navigation);
+    const closeButton = closeLabel && (
+        <Button isCompact={needsAnswer} variant="destructiveText" label={closeLabel} onPress={closeSheet.open} />
+    );
+    const footer = mainAction && (
+        <>
+            {mainAction}
+            {needsAnswer && closeButton}
+        </>
+    );
+
     return (
-        <Screen footer={renderMainAction(view, navigation)}>
+        <Screen footer={footer}>
             <Column gap={14}>
                 <DinnerHeader proposal={proposal} />
                 <BookingNotice {...view} />
@@ -81,7 +93,7 @@ function BookingDetail({proposal}: {proposal: Proposal}): ReactElement {
                 <BookingLinks {...view} />
             </Section>
             <ReceiptsSection {...view} />
-            {closeLabel && <Button variant="destructiveText" label={closeLabel} onPress={closeSheet.open} />}
+            {!needsAnswer && closeButton}
             {closeLabel && closeSheet.isOpen && (
                 <CloseBookingSheet {...view} label={closeLabel} onClose={closeSheet.close} />
             )}

@@ -84,7 +84,7 @@ function GuestList({proposal, event, invitations}: GuestListProps): ReactElement
     );
     return (
         <Screen footer={isOpen && isDirty && footer}>
-            <SeatSummary event={event} availableSeatCount={availableSeatCount} />
+            <SeatSummary proposal={proposal} event={event} availableSeatCount={availableSeatCount} />
             {event.visibility === 'public' && !isPastCutoff(proposal, now) && availableSeatCount > 0 && (
                 <Notice
                     icon="earth"

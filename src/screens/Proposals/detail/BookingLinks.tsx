@@ -57,9 +57,17 @@ export function BookingLinks(view: BookingView): ReactElement {
             <AddressRow {...view} />
             {eventId && party === 'host' && (
                 <ListRow
+                    icon="account-multiple-outline"
+                    title="Your guests"
+                    subtitle="Invitations and companions"
+                    onPress={() => navigation.open('Proposals/GuestList', {proposalId: proposal.id})}
+                />
+            )}
+            {eventId && party === 'host' && (
+                <ListRow
                     icon="ticket-confirmation-outline"
                     title="Your ticket"
-                    subtitle="Your allergies, and adding to your calendar"
+                    subtitle="Allergies and calendar"
                     onPress={() => navigation.open('Bookings/Ticket', {ticketId: getHostTicketId(proposal.id)})}
                 />
             )}

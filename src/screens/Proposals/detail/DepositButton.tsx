@@ -39,7 +39,7 @@ function DepositConditions({proposal}: {proposal: Proposal}): ReactElement {
                 isCompact
                 icon="credit-card-clock-outline"
                 title="We’ll save your card"
-                subtitle={`On ${formatShortDate(cutoff)}, you agree that we charge it ${laterCharge}.`}
+                subtitle={`You agree that on ${formatShortDate(cutoff)} we charge it ${laterCharge}.`}
             />
             <ListRow
                 isCompact

@@ -1,17 +1,21 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
+import {Card, Divider} from '../../../components/Card';
 import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import type {DinnerEvent} from '../../../entities/event';
+import type {Proposal} from '../../../entities/proposal';
 import {createStylesHook} from '../../../styles/theme';
 import {formatCount, joinDetails} from '../../../utils/formatText';
+import {BalanceRow} from '../BalanceCard';
 
-/** One bar per seat: going, invited or open. */
+/** One bar per seat (going, invited or open) above the host's running balance. */
 export function SeatSummary({
+    proposal,
     event,
     availableSeatCount,
 }: {
+    proposal: Proposal;
     event: DinnerEvent;
     availableSeatCount: number;
 }): ReactElement {
@@ -41,6 +45,8 @@ export function SeatSummary({
                     availableSeatCount > 0 ? formatCount(availableSeatCount, 'open seat') : 'No open seats',
                 )}
             </Text>
+            <Divider />
+            <BalanceRow proposal={proposal} party="host" />
         </Card>
     );
 }

@@ -56,7 +56,7 @@ function CostRow({invitation, event}: InvitationDetailProps): ReactElement {
             isCompact
             icon="credit-card-outline"
             title={`Your share is ${formatPrice(event.pricePerSeatCents)}`}
-            subtitle={`Pay by ${deadline}. Full refund until then.`}
+            subtitle={`Pay by ${deadline}, and get a full refund if you cancel before then`}
         />
     );
 }
@@ -153,4 +153,4 @@ export function InvitationDetail(props: InvitationDetailProps): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({cover: {height: 180, borderRadius: RADIUS.card}});
+const styles = StyleSheet.create({cover: {aspectRatio: 1.7, borderRadius: RADIUS.card}});
