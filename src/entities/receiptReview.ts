@@ -4,6 +4,8 @@ import {MAX_AMOUNT_CENTS} from './money';
 import type {CostChange} from './pantryChange';
 import type {ReviewLine} from './receiptScan';
 
+const MAX_PLAUSIBLE_COST_RATIO = 2.5;
+
 /** A receipt line with what confirming it would do. */
 export interface PricedLine {
     line: ReviewLine;
@@ -71,4 +73,10 @@ export function getSubtotalGapCents(lines: ReviewLine[], subtotalCents: number |
 /** Returns the change of cost as a whole percentage; null if there was no earlier cost. */
 export function getCostChangePercent({previousCostCents, unitCostCents}: CostChange): number | null {
     return previousCostCents ? Math.round(((unitCostCents - previousCostCents) / previousCostCents) * 100) : null;
+}
+
+/** A cost that moves this much more likely has a wrong amount or a wrong match than a new price. */
+export function isImplausibleChange({previousCostCents, unitCostCents}: CostChange): boolean {
+    const ratio = previousCostCents ? unitCostCents / previousCostCents : 1;
+    return ratio > MAX_PLAUSIBLE_COST_RATIO || ratio < 1 / MAX_PLAUSIBLE_COST_RATIO;
 }

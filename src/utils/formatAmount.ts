@@ -14,7 +14,12 @@ const FRACTION_TOLERANCE = 0.005;
 /** Scales and receipts show these in decimals; cooks measure everything else in fractions. */
 const DECIMAL_UNITS = ['lb', 'oz', 'g', 'kg', 'ml', 'l'];
 
-const PLURAL_UNITS = new Map(Object.entries({cup: 'cups', bunch: 'bunches'}));
+const PLURAL_UNITS = new Map(Object.entries({cup: 'cups', bunch: 'bunches', liter: 'liters'}));
+
+/** Spells out "l", which reads as the digit 1. */
+export function formatUnit(unit: string): string {
+    return unit === 'l' ? 'liter' : unit;
+}
 
 /** Formats the number of an amount so that `parseQuantity` reads it back: "1.5" for pounds, "1½" for cups. */
 export function formatQuantity({qty, unit}: Amount): string {
@@ -30,7 +35,8 @@ export function formatQuantity({qty, unit}: Amount): string {
 export function formatAmount(amount: Amount): string {
     const quantity = formatQuantity(amount);
     const isPlural = amount.qty > 1 && quantity !== '1';
-    return `${quantity} ${(isPlural && PLURAL_UNITS.get(amount.unit)) || amount.unit}`;
+    const unit = formatUnit(amount.unit);
+    return `${quantity} ${(isPlural && PLURAL_UNITS.get(unit)) || unit}`;
 }
 
 /** "1 cup + 200 g" */
@@ -43,5 +49,5 @@ export function formatUnitCost({unit, unitCostCents}: {unit: string; unitCostCen
     if (unitCostCents === null) {
         return 'No price yet';
     }
-    return `${formatCents(unitCostCents)}${unit === 'each' ? ' each' : `/${unit}`}`;
+    return `${formatCents(unitCostCents)}${unit === 'each' ? ' each' : `/${formatUnit(unit)}`}`;
 }

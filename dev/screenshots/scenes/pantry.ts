@@ -12,11 +12,12 @@ const RECEIPT_ROWS: ReceiptTextRow[] = [
     ['SHALLOTS', '3.44 F'],
     '  0.82 lb @ 4.19 /lb',
     ['LG EGGS', '4.79 F'],
+    ['SALT COD', '12.00 F'],
     ['SAFFRON THREADS', '12.99 F'],
     ['PAPER TOWELS', '6.49 T'],
-    ['SUBTOTAL', '39.78'],
+    ['SUBTOTAL', '51.78'],
     ['TAX', '0.45'],
-    ['TOTAL', '40.23'],
+    ['TOTAL', '52.23'],
 ];
 
 async function submitReceipt(phone: PhonePage, rows: ReceiptTextRow[]): Promise<void> {
@@ -149,7 +150,7 @@ export const pantryScenes: Scene[] = [
     {
         name: 'scan-progress',
         route: 'Pantry/Scan',
-        userId: 'ines',
+        userId: 'theo',
         async prepare(phone) {
             await phone.page.route('**/scanReceipt', () => undefined);
             await submitReceipt(phone, RECEIPT_ROWS);
@@ -180,7 +181,7 @@ export const pantryScenes: Scene[] = [
         userId: 'ines',
         async prepare(phone) {
             await openPendingReceipt(phone);
-            await phone.tap(/^Large eggs/);
+            await phone.tap(/^Salt cod/);
         },
     },
     {
@@ -189,8 +190,8 @@ export const pantryScenes: Scene[] = [
         userId: 'ines',
         async prepare(phone) {
             await openPendingReceipt(phone);
-            await phone.tap('Include Saffron threads');
-            await phone.scrollToText('Paper towels');
+            await phone.tap(/^Include Saffron/);
+            await phone.scrollToText('Not in your pantry');
         },
     },
     {
@@ -233,7 +234,7 @@ export const pantryScenes: Scene[] = [
         async prepare(phone, server) {
             await subscribeChef(server, 'ines');
             await openShoppingList(phone, 'oysters');
-            await phone.tap('By aisle');
+            await phone.tap('AI list');
             await phone.waitForText('Produce');
         },
     },
@@ -243,7 +244,7 @@ export const pantryScenes: Scene[] = [
         userId: 'ines',
         async prepare(phone) {
             await openShoppingList(phone, 'oysters');
-            await phone.tap('By aisle');
+            await phone.tap('AI list');
             await phone.scrollToText(/^Based on your/);
         },
     },

@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 import {FormTextField} from '../../components/form/TextField';
 import {Column} from '../../components/Stack';
 import {MAX_INGREDIENT_NAME_LENGTH} from '../../entities/ingredient';
+import {formatUnit} from '../../utils/formatAmount';
 import {UnitChips} from './UnitChips';
 import type {IngredientForm} from './useIngredientForm';
 
@@ -21,7 +22,7 @@ export function IngredientFields({form: {control}}: Pick<IngredientForm, 'form'>
             <FormTextField
                 control={control}
                 name="unitCost"
-                label={unit.value === 'each' ? 'Price each' : `Price per ${unit.value}`}
+                label={unit.value === 'each' ? 'Price each' : `Price per ${formatUnit(unit.value)}`}
                 hint="Don’t know it? Leave it blank and a receipt will fill it in."
                 prefix="$"
                 keyboardType="decimal-pad"

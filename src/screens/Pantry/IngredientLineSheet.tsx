@@ -15,13 +15,16 @@ import type {Ingredient} from '../../entities/ingredient';
 import {quantityTextSchema} from '../../entities/quantity';
 import {lineUnitSchema, type IngredientLine} from '../../entities/recipe';
 import {RECIPE_UNITS} from '../../entities/unit';
-import {formatQuantity, formatUnitCost} from '../../utils/formatAmount';
+import {formatQuantity, formatUnit, formatUnitCost} from '../../utils/formatAmount';
 import {IngredientFields} from './IngredientFields';
 import {IngredientSearch} from './IngredientSearch';
 import {useIngredientForm} from './useIngredientForm';
 
 const OTHER_UNIT = '';
-const UNIT_OPTIONS = [...RECIPE_UNITS.map(unit => ({value: unit, label: unit})), {value: OTHER_UNIT, label: 'Other'}];
+const UNIT_OPTIONS = [
+    ...RECIPE_UNITS.map(unit => ({value: unit, label: formatUnit(unit)})),
+    {value: OTHER_UNIT, label: 'Other'},
+];
 
 const amountFormSchema = z.object({qty: quantityTextSchema, unit: lineUnitSchema});
 

@@ -43,6 +43,7 @@ export function PantryScreen(): ReactElement {
 
     const endSelection = (): void => setSelectedIds(null);
     const addIngredient = (): void => navigation.open('Pantry/Ingredient', {initialName: searchedName});
+    const openChangeLog = (): void => navigation.open('Pantry/ChangeLog');
     const toggleIngredient = useCallback((id: string) => setSelectedIds(ids => toggleId(ids, id)), []);
     const openIngredient = useCallback(
         (ingredientId: string) => navigation.open('Pantry/Ingredient', {ingredientId}),
@@ -74,24 +75,23 @@ export function PantryScreen(): ReactElement {
     const listHeader = (
         <Column gap={16}>
             {!searchedName && <PantryShortcuts />}
-            <Row gap={4}>
-                <Column fill>
-                    {results.length > 0 && (
+            {results.length > 0 && (
+                <Row gap={4}>
+                    <Column fill>
                         <Text variant="heading" role="heading">
-                            {formatCount(results.length, searchedName ? 'result' : 'ingredient')}
+                            {formatCount(results.length, searchedName ? 'result' : 'item')}
                         </Text>
-                    )}
-                </Column>
-                {!selectedIds && !searchedName && (
-                    <IconButton icon="history" label="Change log" onPress={() => navigation.open('Pantry/ChangeLog')} />
-                )}
-                {results.length > 0 &&
-                    (selectedIds ? (
+                    </Column>
+                    {selectedIds ? (
                         <Chip label={areAllSelected ? 'Select none' : 'Select all'} onPress={toggleAll} />
                     ) : (
-                        <Chip label="Select" onPress={() => setSelectedIds(new Set())} />
-                    ))}
-            </Row>
+                        <>
+                            <IconButton icon="history" label="Change log" onPress={openChangeLog} />
+                            <Chip label="Select" onPress={() => setSelectedIds(new Set())} />
+                        </>
+                    )}
+                </Row>
+            )}
         </Column>
     );
     const emptyState = searchedName ? (
@@ -106,6 +106,7 @@ export function PantryScreen(): ReactElement {
             title="Stock your pantry."
             message="Add what you cook with, or scan a receipt, and we’ll work out what each dinner costs."
             action={{label: 'Add an ingredient', onPress: addIngredient}}
+            secondaryAction={{label: 'Change log', onPress: openChangeLog}}
         />
     );
     const selectionBar =

@@ -4,9 +4,9 @@ import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import type {PricedLine} from '../../entities/receiptReview';
+import {isImplausibleChange, type PricedLine} from '../../entities/receiptReview';
 import {TOUCH_TARGET} from '../../styles/tokens';
-import {formatAmount} from '../../utils/formatAmount';
+import {formatAmount, formatUnit} from '../../utils/formatAmount';
 import {formatCents} from '../../utils/formatMoney';
 import {joinDetails} from '../../utils/formatText';
 import {CheckMark} from './CheckMark';
@@ -20,12 +20,15 @@ interface ReceiptLineRowProps {
 
 function describeProblem({line, ingredient, purchaseQty, change}: PricedLine): string | null {
     if (ingredient && purchaseQty === null) {
-        return `You price this by the ${ingredient.unit === 'each' ? 'piece' : ingredient.unit}. Enter how much you bought.`;
+        return `You price this by the ${ingredient.unit === 'each' ? 'piece' : formatUnit(ingredient.unit)}. Enter how much you bought.`;
     }
     if (!change) {
         return 'Enter the price you paid.';
     }
-    return line.isDoubtful ? 'Hard to read. Compare it with the receipt.' : null;
+    if (!line.isDoubtful) {
+        return null;
+    }
+    return isImplausibleChange(change) ? 'That’s a big change. Check the amount.' : 'Hard to read. Check the receipt.';
 }
 
 export function ReceiptLineRow({pricedLine, onToggle, onEdit}: ReceiptLineRowProps): ReactElement {

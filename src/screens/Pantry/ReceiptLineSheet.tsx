@@ -15,7 +15,7 @@ import {quantityTextSchema} from '../../entities/quantity';
 import type {PricedLine} from '../../entities/receiptReview';
 import type {ReviewLine} from '../../entities/receiptScan';
 import {purchaseUnitSchema} from '../../entities/unit';
-import {formatQuantity} from '../../utils/formatAmount';
+import {formatQuantity, formatUnit} from '../../utils/formatAmount';
 import {formatDollarText} from '../../utils/formatMoney';
 import {IngredientSearch} from './IngredientSearch';
 import {UnitChips} from './UnitChips';
@@ -62,7 +62,9 @@ export function ReceiptLineSheet({pantry, pricedLine, onSave, onRemove, onClose}
     const saveLine = handleSubmit(values => {
         const pantryIngredient = ingredient ?? findIngredientByName(pantry, values.name);
         if (pantryIngredient && convertAmount(values, pantryIngredient.unit) === null) {
-            setError('unit', {message: `Choose ${pantryIngredient.unit}, or a unit that converts to it.`});
+            setError('unit', {
+                message: `Choose “${formatUnit(pantryIngredient.unit)}”, or a unit that converts to it.`,
+            });
             return;
         }
         const ingredientId = pantryIngredient?.id ?? null;

@@ -19,7 +19,7 @@ export function ScanProgress({imageUri}: {imageUri: string}): ReactElement {
     return (
         <Column fill justify="center" align="center" gap={20}>
             <View aria-hidden style={styles.frame}>
-                <Image source={imageUri} contentPosition="top" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+                <Image source={imageUri} contentFit="contain" accessibilityLabel="" style={StyleSheet.absoluteFill} />
                 <Animated.View style={[styles.line, sweepStyle]} />
             </View>
             <Column align="center" gap={6} aria-live="polite">
@@ -39,13 +39,13 @@ export function ScanProgress({imageUri}: {imageUri: string}): ReactElement {
 
 const styles = StyleSheet.create({
     frame: {
-        width: 220,
+        width: 250,
         height: FRAME_HEIGHT,
         overflow: 'hidden',
         borderRadius: RADIUS.card,
         borderWidth: 3,
         borderColor: BRAND_COLORS.greenRaised,
-        backgroundColor: BRAND_COLORS.cream,
+        backgroundColor: BRAND_COLORS.ink,
     },
     line: {height: 3, backgroundColor: BRAND_COLORS.brass, boxShadow: `0 0 14px 4px ${BRAND_COLORS.gold}`},
     title: {flexShrink: 1},

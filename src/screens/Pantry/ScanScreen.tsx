@@ -87,10 +87,11 @@ export function ScanScreen(): ReactElement {
         );
     }
 
+    const isCameraBlocked = failure?.source === 'camera';
     const enterManually = (): void => navigation.replace('Pantry/ReceiptReview', {scanId: null});
     const footer = (
         <>
-            {failure?.source === 'camera' ? (
+            {isCameraBlocked ? (
                 <Button icon="pencil-outline" label="Enter prices by hand" onPress={enterManually} />
             ) : (
                 <SubmitButton
@@ -135,7 +136,9 @@ export function ScanScreen(): ReactElement {
                     <ListRow key={tip.title} {...tip} />
                 ))}
             </DividedList>
-            {failure?.source !== 'camera' && (
+            {isCameraBlocked ? (
+                <Button variant="text" label="Try the camera again" onPress={() => scanPhoto('camera')} />
+            ) : (
                 <Button variant="text" label="Enter prices by hand" onPress={enterManually} />
             )}
         </Screen>

@@ -4,9 +4,9 @@ import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {ShoppingItem} from '../../entities/shoppingList';
-import {formatAmounts, formatUnitCost} from '../../utils/formatAmount';
+import {formatAmounts, formatUnit} from '../../utils/formatAmount';
 import {formatItemCost} from '../../utils/formatShoppingList';
-import {formatList} from '../../utils/formatText';
+import {joinDetails} from '../../utils/formatText';
 import {CheckMark} from './CheckMark';
 
 interface ShoppingItemRowProps {
@@ -15,8 +15,11 @@ interface ShoppingItemRowProps {
     onToggle(): void;
 }
 
-function describeMissingCost({ingredient}: ShoppingItem): string {
-    return ingredient.unitCostCents === null ? 'No price yet' : `Can’t convert to ${formatUnitCost(ingredient)}`;
+function describeMissingCost({ingredient, costCents}: ShoppingItem): string {
+    if (ingredient.unitCostCents === null) {
+        return 'No price yet';
+    }
+    return `${costCents === null ? 'Doesn’t' : 'Part doesn’t'} convert to “${formatUnit(ingredient.unit)}”`;
 }
 
 export function ShoppingItemRow({item, isChecked, onToggle}: ShoppingItemRowProps): ReactElement {
@@ -32,7 +35,7 @@ export function ShoppingItemRow({item, isChecked, onToggle}: ShoppingItemRowProp
                 </Text>
                 {item.isCostComplete ? (
                     <Text variant="secondary" numberOfLines={1}>
-                        {formatList(item.dishNames)}
+                        {joinDetails(...item.dishNames)}
                     </Text>
                 ) : (
                     <Text variant="secondary" color="warning">

@@ -28,8 +28,8 @@ import {ShoppingTotal} from './ShoppingTotal';
 import {useAiShoppingList} from './useAiShoppingList';
 
 const ORDER_OPTIONS = [
-    {value: 'name', label: 'A to Z'},
-    {value: 'aisle', label: 'By aisle'},
+    {value: 'name', label: 'Plain list'},
+    {value: 'aisle', label: 'AI list'},
 ] as const;
 
 interface ShoppingListViewProps extends ShoppingProgressState, Omit<ShoppingListTerms, 'guestCount'> {

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {Column, Row} from '../../components/Stack';
-import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import type {ShoppingList} from '../../entities/shoppingList';
 import {formatCents} from '../../utils/formatMoney';
@@ -17,8 +16,12 @@ export function ShoppingTotal({list, checkedCount}: {list: ShoppingList; checked
                             ? 'That’s everything'
                             : `${checkedCount} of ${itemCount} in the cart`}
                     </Text>
+                    {list.isIncomplete && (
+                        <Text variant="secondaryLabel" color="warning">
+                            Total incomplete
+                        </Text>
+                    )}
                 </Column>
-                {list.isIncomplete && <Tag tone="warning" label="Incomplete" />}
                 <Text variant="heading">{formatCents(list.totalCents)}</Text>
             </Row>
             <ProgressBar fraction={checkedCount / itemCount} />

@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {SingleSelectChips} from '../../components/Chip';
 import {Field} from '../../components/form/Field';
 import {PURCHASE_UNITS, type PurchaseUnit} from '../../entities/unit';
+import {formatUnit} from '../../utils/formatAmount';
 
-const OPTIONS = PURCHASE_UNITS.map(unit => ({value: unit, label: unit}));
+const OPTIONS = PURCHASE_UNITS.map(unit => ({value: unit, label: formatUnit(unit)}));
 
 interface UnitChipsProps {
     label: string;

@@ -4,6 +4,7 @@ import {AppError} from '../../entities/errors';
 import {
     findIngredientByName,
     ingredientFormSchema,
+    ingredientNameSchema,
     MAX_PANTRY_SIZE,
     type Ingredient,
     type IngredientFormInput,
@@ -36,9 +37,11 @@ export function useIngredientForm({
     const newId = useClientId();
     const id = ingredient?.id ?? newId;
     const otherIngredients = pantry.filter(other => other.id !== id);
-    const schema = ingredientFormSchema.refine(({name}) => !findIngredientByName(otherIngredients, name), {
-        path: ['name'],
-        message: 'That’s already in your pantry. Use another name.',
+    const schema = ingredientFormSchema.extend({
+        name: ingredientNameSchema.refine(
+            name => !findIngredientByName(otherIngredients, name),
+            'That’s already in your pantry. Use another name.',
+        ),
     });
     const unitCostCents = ingredient?.unitCostCents ?? null;
     const form = useForm({

@@ -48,6 +48,10 @@ function getMean(scores: number[]): number {
 
 /** Weighs how much of the pantry name is printed above how much of the printed text it explains, since brands add words. */
 function scoreName(printedWords: string[], nameWords: string[]): number {
+    // OCR often drops the spaces between words.
+    if (printedWords.join('') === nameWords.join('')) {
+        return EXACT_SCORE;
+    }
     const scores = printedWords.map(printed => nameWords.map(word => scoreWord(printed, word)));
     const printedScores = scores.map(row => Math.max(...row));
     const nameScores = nameWords.map((_, index) => Math.max(...scores.map(row => row[index] ?? 0)));

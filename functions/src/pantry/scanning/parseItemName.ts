@@ -2,6 +2,7 @@ import {MAX_INGREDIENT_NAME_LENGTH} from '../../../../src/entities/ingredient';
 import {parseQuantity} from '../../../../src/entities/quantity';
 import type {PurchaseUnit} from '../../../../src/entities/unit';
 import {ABBREVIATIONS, IGNORED_WORDS} from './abbreviations';
+import {splitJoinedWords} from './splitJoinedWords';
 
 export interface PackageSize {
     qty: number;
@@ -37,7 +38,8 @@ const SINGLE_SIZE_PATTERN = /\b(?<unit>gal|qt|pt|dozen|doz|dz)\b/;
 
 /** Splits a printed item such as "UNSLTD BTR 16OZ" into a readable name and the package size, if it has one. */
 export function parseItemName(printedText: string): {name: string; packageSize: PackageSize | null} {
-    const text = printedText.toLowerCase();
+    // OCR reads the O of "16OZ" as a zero.
+    const text = printedText.toLowerCase().replace(/(\d ?)0z\b/, '$1oz');
     const sizeMatch = COUNTED_SIZE_PATTERN.exec(text) ?? SINGLE_SIZE_PATTERN.exec(text);
     const {amount = '1', unit = ''} = sizeMatch?.groups ?? {};
     const printedUnit = PRINTED_UNITS[unit.replace(' ', '')];
@@ -46,6 +48,7 @@ export function parseItemName(printedText: string): {name: string; packageSize: 
     const words = text
         .replace(sizeMatch?.[0] ?? '', ' ')
         .split(/[\s,/]+/)
+        .flatMap(splitJoinedWords)
         .filter(word => word && !IGNORED_WORDS.has(word))
         .map(word => ABBREVIATIONS.get(word) ?? word);
     const name = (words.join(' ') || text.trim() || 'item').slice(0, MAX_INGREDIENT_NAME_LENGTH).trim();

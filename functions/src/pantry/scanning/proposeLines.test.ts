@@ -14,13 +14,14 @@ const PANTRY: Ingredient[] = Object.entries(PANTRY_UNITS).map(([name, unit], ind
     id: `ingredient-${index}`,
     name,
     unit,
-    unitCostCents: 100,
+    unitCostCents: null,
     updatedAt: 0,
 }));
 
-function proposeLine(name: string, overrides: Partial<ReceiptLineItem> = {}) {
+function proposeLine(name: string, overrides: Partial<ReceiptLineItem> = {}, unitCostCents: number | null = null) {
     const item: ReceiptLineItem = {name, totalCents: 500, quantity: 1, unit: 'each', isDoubtful: false, ...overrides};
-    return proposeLines([item], PANTRY, [])[0];
+    const pantry = PANTRY.map(ingredient => ({...ingredient, unitCostCents}));
+    return proposeLines([item], pantry, [])[0];
 }
 
 it.each([
@@ -35,6 +36,8 @@ it.each([
     ['SHLLTS', 'Shallots'],
     ['CILANTR0', 'Cilantro'],
     ['EGGS 18CT', 'Large eggs'],
+    ['ORGCHKNTHIGHS', 'Chicken thighs'],
+    ['HEAVYCREAM', 'Heavy cream'],
 ])('matches %j to %s', (printedText, expectedName) => {
     expect(proposeLine(printedText)).toMatchObject({
         name: expectedName,
@@ -48,6 +51,8 @@ it.each([
     ['PEANUT BTR', 'Peanut butter'],
     ['RED ONIONS', 'Red onions'],
     ['SOUR CREAM 16OZ', 'Sour cream'],
+    ['SAFFRONTHREADS', 'Saffron threads'],
+    ['EGGPLANTS', 'Eggplants'],
     ['PEAS', 'Peas'],
     ['LEMONADE', 'Lemonade'],
     ['GV PAPER TOWELS', 'Paper towels'],
@@ -63,6 +68,8 @@ it.each<[string, Partial<ReceiptLineItem>, number, PurchaseUnit]>([
     ['WHL MILK GAL', {}, 1, 'gal'],
     ['EVOO 750ML', {}, 0.75, 'l'],
     ['LG EGGS 18CT', {}, 18, 'each'],
+    ['UNSLTD BTR 160Z', {}, 16, 'oz'],
+    ['LG EGGS', {}, 1, 'dozen'],
     ['CILANTRO', {quantity: 2}, 2, 'bunch'],
     ['BAGUETTE 10OZ', {}, 1, 'each'],
 ])('reads the amount of %j with %j as %d %s', (printedText, overrides, qty, unit) => {
@@ -71,6 +78,18 @@ it.each<[string, Partial<ReceiptLineItem>, number, PurchaseUnit]>([
 
 it('leaves a doubtful line out until the chef checks it', () => {
     expect(proposeLine('LEMON', {isDoubtful: true})).toMatchObject({name: 'Lemons', isIncluded: false});
+});
+
+it('counts single pieces of an ingredient that is priced by the dozen', () => {
+    expect(proposeLine('LG EGGS', {quantity: 6, totalCents: 300}, 550)).toMatchObject({qty: 6, unit: 'each'});
+});
+
+it.each([
+    [79, false],
+    [500, true],
+    [20, true],
+])('gives a 75-cent lemon scanned at %d cents isDoubtful=%s', (totalCents, isDoubtful) => {
+    expect(proposeLine('LEMON', {totalCents}, 75)).toMatchObject({isDoubtful, isIncluded: !isDoubtful});
 });
 
 it('drops a line with a negative total', () => {
