@@ -83,7 +83,7 @@ it('leaves an anonymous seat on a past dinner', async () => {
     await deleteAccount();
 
     expect(await listDocuments(getAttendees(server, eventId))).toMatchObject([
-        {displayName: 'Former member', seatCount: 1},
+        {displayName: 'Ex-member', seatCount: 1},
     ]);
 });
 

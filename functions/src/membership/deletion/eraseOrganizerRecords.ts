@@ -1,6 +1,7 @@
 import type {Cover} from '../../../../src/entities/cover';
 import type {DinnerEvent} from '../../../../src/entities/event';
 import type {LinkPath} from '../../../../src/entities/link';
+import type {MenuContent} from '../../../../src/entities/menu';
 import {getProposalEventId, type Proposal} from '../../../../src/entities/proposal';
 import type {Subscription} from '../../../../src/entities/subscription';
 import type {User} from '../../../../src/entities/user';
@@ -15,13 +16,17 @@ import {getChefPlans, getChefPurchases} from '../../pantry/collections';
 import {getRecipes} from '../../pantry/recipes';
 import {getInvitations, getProposals} from '../../proposals/collections';
 import {deleteAll, updateAll} from '../bulkWrites';
-import {containsAny, deleteNotificationsAbout, FORMER_CHEF_NAME, FORMER_MEMBER_NAME} from './redaction';
+import {containsAny, deleteNotificationsAbout, FORMER_MEMBER_NAME} from './redaction';
 
 const PRIVATE_DINNER_TITLE = 'Private dinner';
 
 /** Other members' receipts show a chef's titles, so only a title that names the chef is replaced. */
 function redactTitle(title: string, chef: User): string {
     return containsAny(title, [getFirstName(chef.name)]) ? 'Chef’s table' : title;
+}
+
+function redactMenu(menu: MenuContent | null, chef: User): MenuContent | null {
+    return menu && {...menu, title: redactTitle(menu.title, chef)};
 }
 
 function removePhoto(cover: Cover): Cover {
@@ -74,12 +79,12 @@ async function anonymizeCookedDinner(context: ServerContext, chef: User, event: 
         // The venue of a host's dinner is the host's address.
         event.proposalId === null && getVenues(context).doc(event.id).delete(),
         reference.update({
-            chefName: FORMER_CHEF_NAME,
+            chefName: FORMER_MEMBER_NAME,
             title: redactTitle(event.title, chef),
             description: '',
             cover: removePhoto(event.cover),
             menuId: null,
-            menu: null,
+            menu: redactMenu(event.menu, chef),
         }),
     ]);
 }
@@ -87,7 +92,7 @@ async function anonymizeCookedDinner(context: ServerContext, chef: User, event: 
 async function anonymizeCookedProposal(
     context: ServerContext,
     chef: User,
-    {id, title, cover}: Proposal,
+    {id, title, cover, menu}: Proposal,
 ): Promise<void> {
     const sharedFields = {title: redactTitle(title, chef), cover: removePhoto(cover)};
     await Promise.all([
@@ -95,7 +100,14 @@ async function anonymizeCookedProposal(
         updateAll(getInvitations(context).where('proposalId', '==', id), () => sharedFields),
         getProposals(context)
             .doc(id)
-            .update({...sharedFields, chefName: FORMER_CHEF_NAME, note: '', closeReason: '', menuId: null, menu: null}),
+            .update({
+                ...sharedFields,
+                chefName: FORMER_MEMBER_NAME,
+                note: '',
+                closeReason: '',
+                menuId: null,
+                menu: redactMenu(menu, chef),
+            }),
     ]);
 }
 
@@ -111,7 +123,7 @@ async function anonymizeCookedSubscription(
         updateAll(getMealPrepOrders(context).where('subscriptionId', '==', id), () => ({planTitle})),
         getSubscriptions(context)
             .doc(id)
-            .update({chefName: FORMER_CHEF_NAME, planTitle, cover: removePhoto(cover), chefNote: ''}),
+            .update({chefName: FORMER_MEMBER_NAME, planTitle, cover: removePhoto(cover), chefNote: ''}),
     ]);
 }
 

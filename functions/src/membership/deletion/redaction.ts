@@ -4,8 +4,8 @@ import {getNotifications} from '../../core/collections';
 import type {ServerContext} from '../../core/context';
 import {deleteAll, deleteWhere} from '../bulkWrites';
 
-export const FORMER_MEMBER_NAME = 'Former member';
-export const FORMER_CHEF_NAME = 'Former chef';
+/** One word, because many screens show only a first name. */
+export const FORMER_MEMBER_NAME = 'Ex-member';
 
 export function containsAny(text: string, terms: string[]): boolean {
     return terms.some(term => term !== '' && text.includes(term));
