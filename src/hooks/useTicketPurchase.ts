@@ -97,7 +97,7 @@ export function useTicketPurchase(event: DinnerEvent, seats: SeatHoldState): Tic
         totalCents,
         pay: action.run,
         isPending: action.isPending,
-        errorMessage: status === 'failed' ? DECLINED_MESSAGE : action.errorMessage,
+        errorMessage: status === 'failed' && !seats.hold ? DECLINED_MESSAGE : action.errorMessage,
         clearError() {
             action.clearError();
             setSubmission(null);

@@ -2,12 +2,11 @@ import {ALLERGEN_LABELS, type Allergen} from '../entities/allergies';
 import {findAllergenConflicts, type MenuContent} from '../entities/menu';
 import {formatList} from './formatText';
 
-/** "Almond cake has tree nuts.", one sentence for each conflicting dish; an empty string if there is none. */
+/** "The menu has tree nuts (Almond cake) and milk (Soup, Gratin)."; an empty string if no dish conflicts. */
 export function formatAllergenConflicts(menu: MenuContent | null, allergens: Allergen[]): string {
-    return (menu ? findAllergenConflicts(menu, allergens) : [])
-        .map(conflict => {
-            const labels = conflict.allergens.map(allergen => ALLERGEN_LABELS[allergen].toLowerCase());
-            return `${conflict.dish.name} has ${formatList(labels)}.`;
-        })
-        .join(' ');
+    const phrases = allergens.flatMap(allergen => {
+        const dishNames = menu ? findAllergenConflicts(menu, [allergen]).map(({dish}) => dish.name) : [];
+        return dishNames.length > 0 ? [`${ALLERGEN_LABELS[allergen].toLowerCase()} (${dishNames.join(', ')})`] : [];
+    });
+    return phrases.length > 0 ? `The menu has ${formatList(phrases)}.` : '';
 }

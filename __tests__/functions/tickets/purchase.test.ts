@@ -26,7 +26,7 @@ it('tells the chef which dish conflicts with the allergies of a buyer', async ()
     expect(await server.listNotifications('ines')).toMatchObject([
         {
             title: 'Ann Lindqvist bought 1 seat',
-            body: 'For Sunday Supper. Allergies: Tree nuts. Almond cake has tree nuts.',
+            body: 'For Sunday Supper. Allergies: Tree nuts. The menu has tree nuts (Almond cake).',
         },
     ]);
 });

@@ -211,7 +211,9 @@ const ticketScenes: Scene[] = [
         name: 'ticket-new',
         route: 'Bookings/Ticket',
         userId: 'dana',
-        async prepare(phone) {
+        async prepare(phone, server) {
+            // The checkout scene left its hold behind.
+            await server.call('dana', 'releaseSeats', {eventId: 'littlenecks'});
             await openCheckout(phone, 'littlenecks');
             await phone.tap('Increase Seats');
             await payWith(phone, /4242/);

@@ -75,7 +75,7 @@ export function TicketCard({ticket, event, isNew, children}: TicketCardProps): R
                     {ticket.isGroup && <Tag label="Group" />}
                 </Row>
             </Touchable>
-            <Row wrap gap={12} justify="space-between" style={styles.facts}>
+            <Row wrap gap={6} justify="space-between" style={styles.facts}>
                 <Fact label="Date" value={formatShortDate(event.startsAt)} />
                 <Fact label="Time" value={formatTime(event.startsAt)} />
                 <Fact label="Seats" value={String(ticket.seats)} />

@@ -4,11 +4,11 @@ import {Icon} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import {HOLD_DURATION_MS} from '../../entities/ticket';
 import {MINUTE_MS, SECOND_MS} from '../../entities/time';
 import {useNow} from '../../hooks/useNow';
 import type {SeatHoldState} from '../../hooks/useSeatHold';
 import type {TicketPurchase} from '../../hooks/useTicketPurchase';
-import {HOLD_DURATION_MS} from '../../entities/ticket';
 import {formatCountdown} from '../../utils/formatDate';
 import {formatCents} from '../../utils/formatMoney';
 import {formatCount} from '../../utils/formatText';
@@ -58,7 +58,7 @@ export function CheckoutFooter({seats, purchase, onPay}: CheckoutFooterProps): R
                     }
                 />
                 <SubmitButton
-                    label={`Hold ${formatCount(seatCount, 'seat')} again`}
+                    label={hold ? `Hold ${formatCount(seatCount, 'seat')} again` : 'Try again'}
                     action={purchase}
                     onPress={holdAgain}
                 />

@@ -21,7 +21,7 @@ import {useQuery} from '../../hooks/useQuery';
 import {useSeatHold} from '../../hooks/useSeatHold';
 import {useUser} from '../../hooks/useSession';
 import {useTicketPurchase} from '../../hooks/useTicketPurchase';
-import {useTopBarTitle} from '../../hooks/useTopBar';
+import {useBackInterceptor, useTopBarTitle} from '../../hooks/useTopBar';
 import {createEventQuery} from '../../services/coreQueries';
 import {getFirstName} from '../../utils/formatText';
 import {CheckoutFooter} from './CheckoutFooter';
@@ -60,6 +60,9 @@ function Checkout({event, isForFriend}: {event: DinnerEvent; isForFriend: boolea
     });
     const {field: allergies} = useController({control, name: 'allergies'});
     const {field: friendName, fieldState: friendNameState} = useController({control, name: 'friendName'});
+
+    // Leaving now would open the payment sheet over another screen.
+    useBackInterceptor(purchase.isPending ? () => navigation.showToast('One moment, we’re finishing up.') : null);
 
     const {purchasedTicketId} = purchase;
     useEffect(() => {

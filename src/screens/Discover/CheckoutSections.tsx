@@ -29,12 +29,14 @@ export function EventSummary({event}: {event: DinnerEvent}): ReactElement {
 
 export function SeatStepper({event, seats}: {event: DinnerEvent; seats: SeatHoldState}): ReactElement {
     const now = useNow();
-    const seatsLeft = seats.hold ? getPurchasableSeatCount(event, seats.hold.holdId, now) : Infinity;
+    // Until the first hold is answered, the event may already count it without the app knowing whose it is.
+    const isCountKnown = seats.hold !== null || !seats.isRequesting;
+    const seatsLeft = getPurchasableSeatCount(event, seats.hold?.holdId ?? null, now);
     return (
         <Stepper
             label="Seats"
             description={
-                seatsLeft < MAX_SEATS_PER_TICKET
+                isCountKnown && seatsLeft > 0 && seatsLeft < MAX_SEATS_PER_TICKET
                     ? `Only ${seatsLeft} left for this dinner`
                     : `Up to ${MAX_SEATS_PER_TICKET} on one ticket`
             }

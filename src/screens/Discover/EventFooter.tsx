@@ -38,7 +38,7 @@ function FooterNote({text}: {text: string}): ReactElement {
 function SaleBar({event, seatCount, note, button}: SaleBarProps): ReactElement {
     const isOnline = useIsOnline();
     const isMember = isActiveMember(useUser());
-    const offlineReason = isOnline ? null : 'You’re offline. Reconnect to buy seats.';
+    const offlineReason = isOnline ? null : 'Reconnect to buy seats.';
     const disabledReason = isMember ? offlineReason : 'You can buy seats once your membership is active.';
     const text = disabledReason ?? note;
     return (

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
-import {OfflineBanner} from '../../components/OfflineBanner';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import type {DinnerEvent} from '../../entities/event';
@@ -61,7 +60,6 @@ export function EventHeader({event, isSolid}: {event: DinnerEvent; isSolid: bool
                     />
                 )}
             </Row>
-            <OfflineBanner detail="seats left may have changed" />
             <ShareSheet event={event} isOpen={shareSheet.isOpen} onClose={shareSheet.close} />
         </View>
     );

@@ -5,6 +5,7 @@ import {Divider} from '../../components/Card';
 import {GoneState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryScreen} from '../../components/QueryView';
 import {Section} from '../../components/Section';
 import {CardsSkeleton} from '../../components/Skeleton';
@@ -129,6 +130,7 @@ function EventDetail({event}: {event: DinnerEvent}): ReactElement {
                     <AreaSection event={event} hasAddress={venue.address !== null} />
                 </View>
             </ScrollView>
+            <OfflineBanner detail="seats left may have changed" />
             <EventFooter event={event} tickets={tickets} />
         </View>
     );

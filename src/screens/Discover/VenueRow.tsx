@@ -38,7 +38,8 @@ function describeHiddenAddress({event, venue, hasPaidTicket}: VenueRowProps, now
         return isOnline ? 'Getting the address…' : 'Reconnect to get the address';
     }
     if (hasPaidTicket) {
-        return `The address unlocks ${formatDeadline(cutoff)}`;
+        // A no-break space keeps "PM" on the line of its time.
+        return `The address unlocks ${formatDeadline(cutoff).replace(/ (?=[AP]M$)/, '\u00A0')}`;
     }
     return now < cutoff
         ? `Ticket holders see the address on ${formatShortDate(cutoff)}`
