@@ -1,7 +1,10 @@
 import {
     createConfirmedBooking,
+    createInvitations,
     readProposal,
     SAMPLE_TERMS,
+    seatGuests,
+    startShare,
     type BookingOptions,
 } from '../../../dev/seed/bookingBuilders';
 import {createChef, createMember, createRandomId, SAMPLE_MENU} from '../../../dev/seed/builders';
@@ -79,4 +82,23 @@ export async function answerRevision(server: TestServer, {id, termsVersion}: Pro
 export async function cancelBooking(server: TestServer, {id}: Proposal, party: Party, expectedRetainedCents = 0) {
     await server.call(party, 'cancelBooking', {proposalId: id, reason: '', expectedRetainedCents});
     return readProposal(server, id);
+}
+
+export async function seatPayingGuests(server: TestServer, booking: Proposal, count: number) {
+    const guests = await createGuests(server, count);
+    await seatGuests(server, booking, guests);
+    return guests;
+}
+
+export async function startOneShare(server: TestServer, booking: Proposal) {
+    const [guest] = await createGuests(server, 1);
+    const [invitation] = await createInvitations(server, booking, [guest!]);
+    return {guestId: guest!.id, session: (await startShare(server, invitation!, guest!))!};
+}
+
+/** Returns the change in what the gateway holds of the host's money during `operation`. */
+export async function measureHostCents(server: TestServer, operation: () => Promise<unknown>) {
+    const previousCents = server.getGatewayNetCents('host');
+    await operation();
+    return server.getGatewayNetCents('host') - previousCents;
 }

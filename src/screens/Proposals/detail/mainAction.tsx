@@ -52,6 +52,7 @@ function renderHostAction({proposal, now}: BookingView, navigation: ScreenNaviga
     return (
         <Button
             icon="account-multiple-outline"
+            variant={proposal.pendingRevision ? 'secondary' : 'primary'}
             label={
                 proposal.guestListStartedAt === null && now < proposal.startsAt ? 'Finalize guest list' : 'Guest list'
             }
