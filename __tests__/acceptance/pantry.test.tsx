@@ -1,8 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {createFakePurchaseToken, FAKE_PLANS} from '../../dev/fakes/fakePurchaseToken';
 import {renderReceipt} from '../../dev/receipts/renderReceipt';
 import {createChef, createEvent, SAMPLE_MENU} from '../../dev/seed/builders';
-import {createIngredients, createRecipe, setUsedScanCount} from '../../dev/seed/pantryBuilders';
+import {createIngredients, createRecipe, setUsedScanCount, subscribeChef} from '../../dev/seed/pantryBuilders';
 import {getMenus} from '../../functions/src/core/collections';
+import type {BillingService} from '../../src/platform/BillingService';
 import type {ImagePickerService} from '../../src/platform/ImagePickerService';
 import {setUpEmulatorServer} from '../support/emulatorServer';
 import {findText, getVisibleScreen, launchApp, press, typeText} from '../support/testApp';
@@ -135,6 +137,62 @@ it('keeps the items that were checked off without a connection, across a restart
     await restartedApp.open('Pantry/ShoppingList', {eventId: 'dinner'});
 
     expect(await findText('1 of 2 in the cart')).toBeOnTheScreen();
+});
+
+it('shares a shopping list as text, for the edited guest count', async () => {
+    const app = await launchApp({userId: 'chef'});
+    await app.open('Pantry/ShoppingList', {eventId: 'dinner'});
+    await press('Decrease Guests');
+    await press('Decrease Guests');
+
+    await press('Share list');
+
+    await waitFor(() => expect(app.device.getState().shares[0]?.message).toContain('☐ Butter: 12 oz ($3.00)'));
+});
+
+it('adds a suggestion to the total only once the chef accepts it', async () => {
+    await Promise.all([subscribeChef(server, 'chef'), createRecipe(server, 'dinner', 'chef', {cake: LINES.cake})]);
+    const app = await launchApp({userId: 'chef'});
+    await app.open('Pantry/ShoppingList', {eventId: 'dinner'});
+    await press('AI list');
+    await findText('Suggested');
+    await findText('0 of 1 in the cart');
+
+    await press('Add to this dish');
+
+    expect(await findText('$7.00')).toBeOnTheScreen();
+});
+
+it('creates an ingredient from within a dish', async () => {
+    const app = await launchApp({userId: 'chef'});
+    await app.open('Work/MenuBuilder', {menuId: 'menu'});
+    await press(/Almond cake/);
+
+    await press('Add ingredient');
+    await typeText('Search your pantry', 'Almonds');
+    await press('Create “Almonds”');
+    await typeText('Price per lb', '9');
+    await press('Add to pantry');
+    await typeText('Amount', '1 1/2');
+    await press('Add to dish');
+
+    expect(await findText('$13.50')).toBeOnTheScreen();
+});
+
+it('restores a purchase that was made on another device', async () => {
+    const purchaseToken = createFakePurchaseToken({purchaseId: 'earlier', planId: 'chef-pro-yearly', willRenew: true});
+    const billing: BillingService = {
+        getPlans: async () => FAKE_PLANS,
+        purchase: async () => ({status: 'cancelled'}),
+        restore: async () => ({purchaseToken}),
+        entitlement: async () => null,
+    };
+    const app = await launchApp({userId: 'chef', platform: {billing}});
+    await app.open('Pantry/ChefPlan');
+
+    await press('Restore purchase');
+
+    expect(await findText('You’re subscribed')).toBeOnTheScreen();
 });
 
 it('starts the trial once the store approves', async () => {

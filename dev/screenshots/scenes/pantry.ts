@@ -101,6 +101,25 @@ export const pantryScenes: Scene[] = [
             await phone.tap('cup');
         },
     },
+    {
+        name: 'food-cost',
+        route: 'Work/Menu',
+        userId: 'ines',
+        async prepare(phone) {
+            await phone.open('Work/Menu', {menuId: 'azores-menu'});
+            await phone.scrollToText(/^Leaves out/);
+        },
+    },
+    {
+        name: 'dish-lines',
+        route: 'Work/Dish',
+        userId: 'ines',
+        async prepare(phone) {
+            await phone.open('Work/MenuBuilder', {menuId: 'littlenecks-menu'});
+            await phone.tap(/Grilled sardines/);
+            await phone.scrollToText('Yukon Gold potatoes');
+        },
+    },
     {name: 'change-log', route: 'Pantry/ChangeLog', userId: 'ines', prepare: phone => phone.open('Pantry/ChangeLog')},
     {
         name: 'shopping-lists',

@@ -121,18 +121,11 @@ export function ChefPlanOffer({plan, isAtScanLimit}: {plan: ChefPlan; isAtScanLi
         <Screen footer={footer}>
             <Column gap={4}>
                 <ChefPlanHero
-                    title={trialDayCount > 0 ? `Try it free for ${trialDayCount} days` : 'Less paperwork, more cooking'}
+                    title={trialDayCount > 0 ? `${trialDayCount} days on us` : 'Less paperwork, more cooking'}
                     message={describeSituation(plan, isAtScanLimit, now)}
                 />
                 <ChefPlanBenefits />
                 {renderOffers()}
-            </Column>
-            <Column gap={4}>
-                {offer && (
-                    <Text variant="secondary" align="center">
-                        Renews until you cancel in your store account.
-                    </Text>
-                )}
                 {!isUnavailable && (
                     <Button
                         variant="text"
@@ -142,6 +135,11 @@ export function ChefPlanOffer({plan, isAtScanLimit}: {plan: ChefPlan; isAtScanLi
                         isDisabled={!isOnline}
                         onPress={restoreAction.run}
                     />
+                )}
+                {offer && (
+                    <Text variant="secondary" align="center">
+                        Renews until you cancel in your store account.
+                    </Text>
                 )}
                 {isAtScanLimit && (
                     <Button

@@ -66,7 +66,7 @@ export function trainAisleClassifier(examples: AisleExample[]): AisleClassifier 
 
 let classifier: AisleClassifier | undefined;
 
-/** Classifies with every example. Training takes well under a second, on an instance's first call. */
+/** Classifies with every example. An instance trains on its first call, so no weights are stored. */
 export function classifyAisle(name: string): Aisle | null {
     classifier ??= trainAisleClassifier(listAisleExamples());
     return classifier(name);

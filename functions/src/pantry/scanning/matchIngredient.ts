@@ -38,7 +38,9 @@ function scoreWord(printed: string, word: string): number {
     if (isTruncated || hasDroppedVowels) {
         return ABBREVIATION_SCORE;
     }
-    const isComparable = word.length >= 6 && Math.abs(printed.length - word.length) <= 1;
+    // Fuse is slow, and one misread character leaves the first or the last one intact.
+    const sharesAnEnd = printed[0] === word[0] || printed.at(-1) === word.at(-1);
+    const isComparable = sharesAnEnd && word.length >= 6 && Math.abs(printed.length - word.length) <= 1;
     return isComparable && Fuse.match(word, printed, MISREAD_OPTIONS).isMatch ? MISREAD_SCORE : 0;
 }
 
