@@ -39,7 +39,7 @@ it('takes a new phone number through approval to a paid ticket', async () => {
 
     const [{userId}] = await runAdmin('applicants', 'list');
     await runAdmin('applicants', 'approve-id', userId);
-    await runAdmin('applicants', 'clear-background', userId);
+    await Promise.all([runAdmin('applicants', 'clear-background', userId), phone.waitForText(/You’re in/)]);
 
     await phone.tap(/Sunday Supper.*\$85/);
     await phone.tap('Buy seats');

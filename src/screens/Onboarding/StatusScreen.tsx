@@ -1,14 +1,13 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {InboxButton} from '../../components/InboxButton';
 import {Screen} from '../../components/Screen';
 import {Column} from '../../components/Stack';
 import {TabHeader} from '../../components/TabHeader';
 import {Text} from '../../components/Text';
-import {isActiveMember} from '../../entities/user';
+import {useActivationToast} from '../../hooks/useActivationToast';
 import {usePlatform} from '../../hooks/useClient';
 import {useContactSupport} from '../../hooks/useContactSupport';
-import {useNavigation} from '../../hooks/useNavigation';
 import {useUser} from '../../hooks/useSession';
 import {AccountHeader} from './AccountHeader';
 import {MembershipScreen} from './MembershipScreen';
@@ -34,15 +33,7 @@ function BlockedStatus({status}: {status: 'rejected' | 'suspended'}): ReactEleme
 /** An applicant's Status tab, and the only screen of a rejected or suspended member. */
 export function StatusScreen(): ReactElement {
     const user = useUser();
-    const {showToast} = useNavigation();
-    const isActive = isActiveMember(user);
-
-    // The router replaces this root on activation; the toast explains the change.
-    useEffect(() => {
-        if (isActive) {
-            showToast('You’re in. Welcome to the table!', 'positive');
-        }
-    }, [isActive, showToast]);
+    useActivationToast();
 
     if (user.membership === 'rejected' || user.membership === 'suspended') {
         return <BlockedStatus status={user.membership} />;
