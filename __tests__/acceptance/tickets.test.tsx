@@ -101,6 +101,31 @@ describe('checkout', () => {
     });
 });
 
+it('refunds a ticket after showing the amount', async () => {
+    const {event, member, userId} = await createDinner();
+    const ticket = await createPaidTicket(server, event, member, {seats: 2});
+    const app = await launchApp({userId});
+    await app.open('Bookings/Ticket', {ticketId: ticket.id});
+
+    await press('Get a refund');
+    await press('Refund $170.00');
+
+    expect(await findText('Ticket refunded')).toBeOnTheScreen();
+});
+
+it('filters Discover by state', async () => {
+    const {event, userId} = await createDinner();
+    await createEvent(server, {id: event.chefId, name: event.chefName}, {title: 'Salem Supper', state: 'MA'});
+    await launchApp({userId});
+    await findText('Sunday Supper');
+
+    await press('MA & RI');
+    await press('Massachusetts');
+
+    await findText('Salem Supper');
+    expect(getVisibleScreen().queryByText('Sunday Supper')).toBeNull();
+});
+
 describe('the venue', () => {
     async function launchWithTicket(startsIn: number) {
         const {event, member, userId, eventId} = await createDinner({startsAt: Date.now() + startsIn});
