@@ -12,18 +12,20 @@ import {seedProposals} from './proposals';
 import {createSeedContext, type SeedContext} from './seedContext';
 import {seedThreads} from './threads';
 
-const FEATURE_SEEDS = [seedMembership, seedCommunity, seedProposals, seedMealPrep, seedPantry];
+/** Adds the sample club to an empty database. Each step needs the data of the steps before it. */
+export async function populateClub(context: SeedContext): Promise<void> {
+    const people = await seedPeople(context);
+    await seedDinners(context, people);
+    await seedPantry(context);
+    await Promise.all([seedMembership, seedCommunity, seedProposals, seedMealPrep].map(seed => seed(context, people)));
+    await seedThreads(context, people);
+}
 
 /** Replaces the emulators' data with the sample club. */
 export async function seedClub(portOffset: number): Promise<SeedContext> {
     const context = createSeedContext(createDevDependencies(portOffset));
     await sendDevCommand(getFunctionsUrl(portOffset), 'resetClock', {});
     await clearFirestore(portOffset);
-    const people = await seedPeople(context);
-    await seedDinners(context, people);
-    await Promise.all(
-        FEATURE_SEEDS.map(seed => seed(context, people).catch(error => console.error(`${seed.name} failed: ${error}`))),
-    );
-    await seedThreads(context, people).catch(error => console.error(`seedThreads failed: ${error}`));
+    await populateClub(context);
     return context;
 }

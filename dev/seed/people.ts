@@ -65,7 +65,7 @@ export const CHEFS = {
         name: 'Leo Castellano',
         address: ADDRESSES.newport,
         cuisines: ['Neapolitan'],
-        cover: {imageId: null, dish: 'pizza', cloth: 'navy'},
+        cover: {imageId: null, dish: 'pizza', cloth: 'terracotta'},
         bio: 'New to the club, with a wood oven on a trailer and my father’s dough recipe.',
     },
 } satisfies Record<string, ChefSample>;
