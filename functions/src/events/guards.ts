@@ -11,7 +11,13 @@ import type {CallerContext} from '../core/context';
 import type {Transaction} from '../core/Transaction';
 import {assertOwnImage} from '../images/imageStore';
 
-export function assertIdPrefix(id: string, prefix: string): void {
+/** Other ids, such as a review's, are built from an event's id and must still satisfy `idSchema`. */
+const MAX_NEW_ID_LENGTH = 60;
+
+export function assertNewId(id: string, prefix: string): void {
+    if (id.length > MAX_NEW_ID_LENGTH) {
+        throw new AppError('invalid-input', `A new id of length=${id.length} exceeds maxLength=${MAX_NEW_ID_LENGTH}`);
+    }
     if (!id.startsWith(prefix)) {
         throw new AppError('not-found', `id=${id} does not exist and lacks prefix=${prefix}`);
     }

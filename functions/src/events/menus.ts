@@ -8,7 +8,7 @@ import {runTransaction} from '../core/runTransaction';
 import type {Transaction} from '../core/Transaction';
 import {copyRecipe, getRecipes} from '../pantry/recipes';
 import {assertMenuComplete} from './copyMenuToEvent';
-import {assertIdPrefix, assertOwnCover} from './guards';
+import {assertNewId, assertOwnCover} from './guards';
 import {setMenuRecipe} from './setMenuRecipe';
 
 const COPY_SUFFIX = ' (copy)';
@@ -41,7 +41,7 @@ export const saveMenu: CallableHandler<'saveMenu'> = async (context, {menuId, me
     return runTransaction(context, chefId, async transaction => {
         const existing = await findOwnMenu(transaction, context, menuId);
         if (!existing) {
-            assertIdPrefix(menuId, MENU_ID_PREFIX);
+            assertNewId(menuId, MENU_ID_PREFIX);
         }
         const published = existing?.published ?? false;
         const saved: Menu = {...menu, ...terms, id: menuId, chefId, published, updatedAt: transaction.now};
@@ -70,7 +70,7 @@ export const unpublishMenu: CallableHandler<'unpublishMenu'> = (context, {menuId
 
 export const duplicateMenu: CallableHandler<'duplicateMenu'> = (context, {menuId, copyId}) =>
     runTransaction(context, context.user.id, async transaction => {
-        assertIdPrefix(copyId, MENU_ID_PREFIX);
+        assertNewId(copyId, MENU_ID_PREFIX);
         const source = await requireOwnMenu(transaction, context, menuId);
         const earlierCopy = await findOwnMenu(transaction, context, copyId);
         if (earlierCopy) {

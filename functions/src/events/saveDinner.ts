@@ -22,7 +22,7 @@ import {copyMenuToEvent} from './copyMenuToEvent';
 import {swapMenu} from './eventMenu';
 import {
     assertEditable,
-    assertIdPrefix,
+    assertNewId,
     assertNoStreetAddress,
     assertNotHosted,
     assertOwnCover,
@@ -53,7 +53,7 @@ async function createDraft(
     chef: User,
     {eventId, menuId, details}: {eventId: string; menuId: string | null; details: DinnerDetails},
 ): Promise<void> {
-    assertIdPrefix(eventId, DINNER_ID_PREFIX);
+    assertNewId(eventId, DINNER_ID_PREFIX);
     if (!menuId) {
         throw new AppError('invalid-input', 'A new dinner requires a menuId', {reason: 'Choose a menu.'});
     }

@@ -8,6 +8,8 @@ import {recipeLinesSchema} from '../recipe';
 import {MINUTE_MS} from '../time';
 import {defineCallables} from './defineCallable';
 
+const MAX_MENU_DISH_COUNT = MAX_COURSE_COUNT * MAX_DISH_COUNT;
+
 function hasNoDuplicates(values: string[]): boolean {
     return new Set(values).size === values.length;
 }
@@ -19,7 +21,9 @@ const editedMenuFields = {
             hasNoDuplicates([...menu.courses, ...getDishes(menu)].map(({id}) => id)) &&
             getDishes(menu).every(dish => hasNoDuplicates(dish.allergens)),
     ),
-    lines: recipeLinesSchema.refine(lines => Object.keys(lines).length <= MAX_COURSE_COUNT * MAX_DISH_COUNT),
+    lines: recipeLinesSchema
+        .refine(lines => Object.keys(lines).length <= MAX_MENU_DISH_COUNT)
+        .meta({maxProperties: MAX_MENU_DISH_COUNT}),
 };
 
 const menuIdInput = z.object({menuId: idSchema});
