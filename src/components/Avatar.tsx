@@ -54,6 +54,7 @@ export function Avatar({
             {photoUrl ? (
                 <Image
                     source={photoUrl}
+                    recyclingKey={photoUrl}
                     accessibilityLabel=""
                     transition={MOTION_MS.fast}
                     style={StyleSheet.absoluteFill}

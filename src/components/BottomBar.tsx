@@ -1,5 +1,5 @@
-import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import type {ReactElement} from 'react';
+import {View, type ViewProps} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsOnline} from '../hooks/useSession';
@@ -12,12 +12,14 @@ import {Text} from './Text';
 const BAR_PADDING = 12;
 
 /** Holds a screen's main action above the safe area and the keyboard. */
-export function BottomBar({children}: {children: ReactNode}): ReactElement {
+export function BottomBar({children, onLayout}: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
     const styles = useStyles();
     const paddingBottom = Math.max(useSafeAreaInsets().bottom, BAR_PADDING);
     return (
         <KeyboardStickyView offset={{opened: paddingBottom - BAR_PADDING}}>
-            <View style={[styles.bar, {paddingBottom}]}>{children}</View>
+            <View onLayout={onLayout} style={[styles.bar, {paddingBottom}]}>
+                {children}
+            </View>
         </KeyboardStickyView>
     );
 }

@@ -4,7 +4,7 @@ import {createStylesHook} from '../styles/theme';
 import {RADIUS} from '../styles/tokens';
 import {Touchable} from './Touchable';
 
-interface CardProps {
+export interface CardProps {
     children: ReactNode;
     gap?: number;
     onPress?(): unknown;

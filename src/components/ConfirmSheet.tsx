@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Button} from './Button';
 import {Notice} from './Notice';
 import {Sheet, type SheetProps} from './Sheet';
@@ -14,6 +15,12 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
     /** The action that `onConfirm` runs; the sheet shows its progress and its error. */
     action?: {isPending: boolean; errorMessage: string | null};
     onConfirm(): unknown;
+}
+
+/** Hidden while the keyboard is up, which leaves a small phone no room for it and the focused field. */
+function CancelButton({label, onPress}: {label: string; onPress(): void}): ReactElement | null {
+    const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+    return isKeyboardVisible ? null : <Button label={label} variant="secondary" onPress={onPress} />;
 }
 
 /** Asks before money moves or data is deleted. Put the exact amounts or counts in `children`. */
@@ -38,7 +45,7 @@ export function ConfirmSheet({
                 isDisabled={isDisabled}
                 onPress={onConfirm}
             />
-            <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+            <CancelButton label={cancelLabel} onPress={sheetProps.onClose} />
         </>
     );
     return (

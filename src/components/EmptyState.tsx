@@ -81,7 +81,7 @@ export function GoneState({
 }
 
 const styles = StyleSheet.create({
-    container: {flexGrow: 1, paddingVertical: 24},
+    container: {flexGrow: 1, paddingVertical: 12},
     spaced: {marginTop: 12},
     message: {maxWidth: 320},
 });

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {DinnerEvent} from '../entities/event';
+import {useIsCompact} from '../hooks/useIsCompact';
 import {formatDateTime} from '../utils/formatDate';
 import {formatArea, joinDetails} from '../utils/formatText';
 import {CoverThumbnail} from './CoverImage';
@@ -15,15 +16,18 @@ interface EventRowProps {
     /** Defaults to the chef and the area. */
     subtitle?: string;
     tag?: TagProps;
+    /** Shown before the chevron. */
+    badge?: ReactNode;
     hasChevron?: boolean;
     onPress(): void;
 }
 
-/** A dinner in a compact list. */
-export function EventRow({event, subtitle, tag, hasChevron = true, onPress}: EventRowProps): ReactElement {
+/** A dinner in a list. */
+export function EventRow({event, subtitle, tag, badge, hasChevron = true, onPress}: EventRowProps): ReactElement {
+    const isCompact = useIsCompact();
     return (
-        <Touchable onPress={onPress} style={styles.row}>
-            <CoverThumbnail cover={event.cover} size={76} />
+        <Touchable onPress={onPress} style={[styles.row, isCompact && styles.compactRow]}>
+            <CoverThumbnail cover={event.cover} size={isCompact ? 52 : 76} />
             <Column fill gap={2}>
                 <Text variant="overline" color="primary">
                     {formatDateTime(event.startsAt)}
@@ -38,12 +42,14 @@ export function EventRow({event, subtitle, tag, hasChevron = true, onPress}: Eve
                     </Row>
                 )}
             </Column>
-            {hasChevron && <Icon name="chevron-right" color="onSurfaceVariant" />}
+            {badge}
+            {hasChevron && !isCompact && <Icon name="chevron-right" color="onSurfaceVariant" />}
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
     row: {paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 14},
+    compactRow: {alignItems: 'flex-start', gap: 12},
     tag: {marginTop: 4},
 });

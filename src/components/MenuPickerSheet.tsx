@@ -12,7 +12,6 @@ import {CoverThumbnail} from './CoverImage';
 import {EmptyState} from './EmptyState';
 import {Icon} from './Icon';
 import {ListRow} from './ListRow';
-import {DISMISSAL_DELAY_MS} from './OptionSheet';
 import {QueryView} from './QueryView';
 import {Sheet} from './Sheet';
 import {RowsSkeleton} from './Skeleton';
@@ -76,8 +75,7 @@ export function MenuPickerSheet({
 
     function openBuilder(): void {
         onClose();
-        const params = {onSaved: onSelect, requiresPublishing: !choices.includesDrafts};
-        setTimeout(() => navigation.open('Work/MenuBuilder', params), DISMISSAL_DELAY_MS);
+        navigation.open('Work/MenuBuilder', {onSaved: onSelect, requiresPublishing: !choices.includesDrafts});
     }
 
     return (

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {waitForSheetDismissal} from '../navigation/sheetRegistry';
 import {DividedList} from './Card';
 import type {Option} from './Chip';
 import {Icon, type IconName} from './Icon';
@@ -60,10 +61,10 @@ export function ActionSheet({
     actions,
     ...sheetProps
 }: BaseProps & {actions: (SheetAction | false | null)[]}): ReactElement {
-    function runAction(action: SheetAction): void {
+    async function runAction(action: SheetAction): Promise<void> {
         sheetProps.onClose();
-        // iOS cannot present a screen or a picker in the frame in which a modal is dismissed.
-        setTimeout(action.onPress, DISMISSAL_DELAY_MS);
+        await waitForSheetDismissal();
+        action.onPress();
     }
     return (
         <Sheet {...sheetProps}>
@@ -86,8 +87,6 @@ export function ActionSheet({
         </Sheet>
     );
 }
-
-export const DISMISSAL_DELAY_MS = 100;
 
 const styles = StyleSheet.create({
     option: {minHeight: 52, paddingVertical: 8, flexDirection: 'row', alignItems: 'center', gap: 12},

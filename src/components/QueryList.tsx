@@ -1,6 +1,6 @@
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {useCallback, useEffect, useState, type ComponentType, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {QueryResult} from '../hooks/useQuery';
 import {useIsOnline} from '../hooks/useSession';
@@ -11,6 +11,7 @@ import {QueryView} from './QueryView';
 import {Spinner} from './Spinner';
 
 const SLOW_FETCH_MS = 800;
+const EMPTY_HEIGHT_RATIO = 0.52;
 
 interface QueryListProps<Item> {
     /** Supplies the state, paging and refresh. */
@@ -74,6 +75,7 @@ export function QueryList<Item extends {id: string}>({
 }: QueryListProps<Item>): ReactElement {
     const insets = useSafeAreaInsets();
     const isOnline = useIsOnline();
+    const emptyHeight = useWindowDimensions().height * EMPTY_HEIGHT_RATIO;
     const [wasPulled, setWasPulled] = useState(false);
     const renderRow = useCallback(({item}: ListRenderItemInfo<Item>) => renderItem(item), [renderItem]);
     useEffect(() => setWasPulled(pulled => pulled && query.isFetching), [query.isFetching]);
@@ -97,7 +99,7 @@ export function QueryList<Item extends {id: string}>({
                 </>
             }
             ListEmptyComponent={
-                <View style={styles.empty}>
+                <View style={[styles.empty, {minHeight: emptyHeight}]}>
                     <QueryView query={query} skeleton={skeleton}>
                         {() => empty}
                     </QueryView>
@@ -133,5 +135,5 @@ const styles = StyleSheet.create({
     smallGap: {height: 12},
     largeGap: {height: 24},
     status: {paddingVertical: 12},
-    empty: {minHeight: 440, paddingTop: 8},
+    empty: {paddingTop: 8},
 });

@@ -41,9 +41,7 @@ export function Screen({header, footer, isScrollable = true, offlineDetail, chil
                 <View style={styles.fill}>{children}</View>
             )}
             {footer ? (
-                <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-                    <BottomBar>{footer}</BottomBar>
-                </View>
+                <BottomBar onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</BottomBar>
             ) : null}
         </View>
     );

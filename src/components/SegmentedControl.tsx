@@ -47,9 +47,10 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStylesHook(colors => ({
     track: {flexDirection: 'row', borderRadius: RADIUS.control, backgroundColor: colors.surfaceVariant},
-    target: {flex: 1, minHeight: TOUCH_TARGET, padding: 3},
+    target: {flexGrow: 1, flexShrink: 1, minWidth: '28%', minHeight: TOUCH_TARGET, padding: 3},
     segment: {
         flexGrow: 1,
+        paddingHorizontal: 4,
         justifyContent: 'center',
         borderRadius: RADIUS.control - 3,
         borderWidth: 1,

@@ -25,13 +25,17 @@ export function Tag({label, tone = 'positive', icon}: TagProps): ReactElement {
     );
 }
 
+export function formatBadgeCount(count: number): string {
+    return count > 9 ? '9+' : String(count);
+}
+
 /** An unread count. Renders nothing for zero. */
 export function Badge({count}: {count: number}): ReactElement | null {
     const {colors} = useTheme();
     return count > 0 ? (
         <View style={[styles.badge, {backgroundColor: colors.primary}]}>
             <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.2}>
-                {count > 9 ? '9+' : count}
+                {formatBadgeCount(count)}
             </Text>
         </View>
     ) : null;

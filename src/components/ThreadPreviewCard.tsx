@@ -1,17 +1,15 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import type {Message, ThreadKey} from '../entities/thread';
 import {useNavigation} from '../hooks/useNavigation';
 import {useQuery} from '../hooks/useQuery';
 import {useUser} from '../hooks/useSession';
 import {createThreadStateQuery} from '../services/threadQueries';
-import {formatCount} from '../utils/formatText';
 import {Avatar} from './Avatar';
 import {Card} from './Card';
 import {Icon} from './Icon';
 import {Column, Row} from './Stack';
-import {Badge} from './Tag';
 import {Text} from './Text';
+import {UnreadBadge} from './UnreadBadge';
 
 interface ThreadPreviewCardProps extends ThreadKey {
     otherName: string;
@@ -53,9 +51,7 @@ export function ThreadPreviewCard({kind, id, otherName, otherPhotoId}: ThreadPre
                     </Text>
                 </Column>
                 {unreadCount > 0 ? (
-                    <View accessible role="img" aria-label={formatCount(unreadCount, 'unread message')}>
-                        <Badge count={unreadCount} />
-                    </View>
+                    <UnreadBadge count={unreadCount} />
                 ) : (
                     <Icon name="message-outline" color="onSurfaceVariant" />
                 )}

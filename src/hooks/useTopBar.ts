@@ -32,9 +32,12 @@ export function useTopBarAction(action: TopBarAction | null): void {
     const label = action?.label;
     const icon = action?.icon;
     useEffect(() => {
-        client.platform.navigator.updateScreen(screenId, {
-            action: label ? {label, icon: icon && ACTION_ICONS[icon]} : null,
-        });
+        if (!label) {
+            return undefined;
+        }
+        const {navigator} = client.platform;
+        navigator.updateScreen(screenId, {action: {label, icon: icon && ACTION_ICONS[icon]}});
+        return () => navigator.updateScreen(screenId, {action: null});
     }, [client, screenId, label, icon]);
     useScreenEvent('action', action?.onPress);
 }
@@ -43,10 +46,15 @@ export function useTopBarAction(action: TopBarAction | null): void {
 export function useBackInterceptor(onBack: (() => void) | null): void {
     const {client, screenId} = useScreenContext();
     const isBackIntercepted = onBack !== null;
-    useEffect(
-        () => client.platform.navigator.updateScreen(screenId, {isBackIntercepted}),
-        [client, screenId, isBackIntercepted],
-    );
+    useEffect(() => {
+        if (!isBackIntercepted) {
+            return undefined;
+        }
+        const {navigator} = client.platform;
+        navigator.updateScreen(screenId, {isBackIntercepted: true});
+        // The screen can outlive the caller, as when an error or a gone state replaces a form.
+        return () => navigator.updateScreen(screenId, {isBackIntercepted: false});
+    }, [client, screenId, isBackIntercepted]);
     useScreenEvent('back', onBack);
 }
 

@@ -5,6 +5,7 @@ import {clearPendingLink, readPendingLink, writePendingLink} from '../services/p
 import type {Tone} from '../styles/colors';
 import {getRootName, ROOTS, TABS, type RootName, type TabName} from './roots';
 import {ROUTE_NAMES, SCREEN_DEFINITIONS, type RouteArguments, type RouteName} from './routes';
+import {closeAllSheets, waitForSheetDismissal} from './sheetRegistry';
 
 export const TOAST_OVERLAY = 'App/Toast';
 
@@ -49,15 +50,28 @@ export function createRouter(client: Client): Router {
     let requestedRootName: RootName | null = null;
     let visibleRootName: RootName | null = null;
     let lastCommand = Promise.resolve();
+    const openingRouteKeys = new Set<string>();
 
-    /** Commands run in order, so a screen never opens on a root that is being replaced. */
+    /** Commands run in order, so a screen never opens on a root that is being replaced, or over a closing sheet. */
     function enqueue(command: () => Promise<void>): void {
-        lastCommand = lastCommand.then(command).catch(crashReporter.captureError);
+        lastCommand = lastCommand.then(waitForSheetDismissal).then(command).catch(crashReporter.captureError);
+    }
+
+    /** Ignores a route that is still opening, so that a double tap opens one screen. */
+    function openRoute(name: RouteName, params?: object): void {
+        const routeKey = JSON.stringify([name, params]);
+        if (!openingRouteKeys.has(routeKey)) {
+            openingRouteKeys.add(routeKey);
+            enqueue(() =>
+                navigator.open(createDestination(name, params)).finally(() => openingRouteKeys.delete(routeKey)),
+            );
+        }
     }
 
     async function openPendingLink(): Promise<void> {
         const link = resolveLink((await readPendingLink()) ?? '');
         if (visibleRootName && visibleRootName === requestedRootName && link?.rootNames.includes(visibleRootName)) {
+            await closeAllSheets();
             await navigator.open(link.destination);
             await clearPendingLink();
         }
@@ -92,7 +106,7 @@ export function createRouter(client: Client): Router {
                 }
             });
         },
-        open: (...[name, params]) => enqueue(() => navigator.open(createDestination(name, params))),
+        open: (...[name, params]) => openRoute(name, params),
         replace: (screenId, ...[name, params]) =>
             enqueue(() => navigator.replace(screenId, createDestination(name, params))),
         close: screenId => enqueue(() => navigator.close(screenId)),

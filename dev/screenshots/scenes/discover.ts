@@ -1,5 +1,5 @@
 import {getEvents} from '../../../functions/src/core/collections';
-import {MINUTE_MS} from '../../../src/entities/time';
+import {getClubDate, MINUTE_MS} from '../../../src/entities/time';
 import type {PhonePage} from '../../browser/PhonePage';
 import type {Scene} from '../scene';
 
@@ -31,6 +31,60 @@ async function chooseFilter(phone: PhonePage, chip: string, option: string): Pro
     await phone.tap(option);
 }
 
+/** Lets no further Firestore response reach the page, so that a query that has no cached result keeps loading. */
+async function stallFirestore(phone: PhonePage): Promise<void> {
+    await phone.waitUntilLoaded();
+    await phone.page.route('**/google.firestore.v1.Firestore/**', () => undefined);
+}
+
+const stateScenes: Scene[] = [
+    {
+        name: 'list-loading',
+        route: 'Discover/List',
+        userId: 'nora',
+        isLoading: true,
+        async prepare(phone) {
+            await stallFirestore(phone);
+            await chooseFilter(phone, 'MA & RI', 'Rhode Island');
+        },
+    },
+    {
+        name: 'bookings-loading',
+        route: 'Bookings/List',
+        userId: 'sam',
+        isLoading: true,
+        async prepare(phone) {
+            await stallFirestore(phone);
+            await phone.tapTab('Bookings');
+            await phone.tap('Private');
+        },
+    },
+    {
+        name: 'event-error',
+        route: 'Discover/Event',
+        userId: 'nora',
+        async prepare(phone) {
+            await stallFirestore(phone);
+            await phone.open('Discover/Event', {eventId: 'harvest'});
+            await phone.waitForText('That didn’t load.');
+        },
+    },
+    {
+        name: 'event-crashed',
+        route: 'Discover/Event',
+        userId: 'nora',
+        async prepare(phone) {
+            await phone.page.evaluate(
+                'window.tableleaf.client.platform.AreaMap = () => { throw new Error("Injected render failure"); }',
+            );
+            await phone.open('Discover/Event', {eventId: 'bistro'});
+            await phone.waitForText('Something went wrong.');
+            const unexpectedErrors = phone.errors.filter(error => !error.includes('Injected render failure'));
+            phone.errors.splice(0, Infinity, ...unexpectedErrors);
+        },
+    },
+];
+
 const listScenes: Scene[] = [
     {
         name: 'list',
@@ -40,6 +94,18 @@ const listScenes: Scene[] = [
     },
     {name: 'list-pending', route: 'Discover/List', userId: 'paula', prepare: phone => phone.tapTab('Discover')},
     {name: 'list-filter', route: 'Discover/List', userId: 'nora', prepare: phone => phone.tap('Any date')},
+    {
+        name: 'list-day',
+        route: 'Discover/List',
+        userId: 'nora',
+        async prepare(phone, server) {
+            const event = await getEvents(server).doc('littlenecks').get();
+            await chooseFilter(phone, 'Any date', 'Pick a day');
+            await phone.fill('YYYY-MM-DD', getClubDate(event.get('startsAt')));
+            await phone.tap('Set');
+            await phone.waitForText('Littlenecks & Vinho Verde');
+        },
+    },
     {
         name: 'list-no-match',
         route: 'Discover/List',
@@ -162,6 +228,26 @@ const checkoutScenes: Scene[] = [
         },
     },
     {
+        name: 'checkout-submitting',
+        route: 'Discover/Checkout',
+        userId: 'nora',
+        async prepare(phone) {
+            await openCheckout(phone, 'oysters');
+            await phone.page.route('**/startTicketPayment', () => undefined);
+            await phone.tap(/^Pay \$/);
+        },
+    },
+    {
+        name: 'checkout-payment-sheet',
+        route: 'Discover/Checkout',
+        userId: 'nora',
+        async prepare(phone) {
+            await openCheckout(phone, 'tacos');
+            await phone.tap(/^Pay \$/);
+            await phone.waitForText('Pay with card');
+        },
+    },
+    {
         name: 'checkout-declined',
         route: 'Discover/Checkout',
         userId: 'nora',
@@ -275,4 +361,11 @@ const emptyScene: Scene = {
     },
 };
 
-export const discoverScenes: Scene[] = [...listScenes, ...eventScenes, ...checkoutScenes, ...ticketScenes, emptyScene];
+export const discoverScenes: Scene[] = [
+    ...listScenes,
+    ...stateScenes,
+    ...eventScenes,
+    ...checkoutScenes,
+    ...ticketScenes,
+    emptyScene,
+];

@@ -9,7 +9,7 @@ import {
     SAMPLE_TERMS,
     startDeposit,
 } from '../../seed/bookingBuilders';
-import {createContextAt} from '../../seed/seedContext';
+import {createContextAt, type SeedContext} from '../../seed/seedContext';
 import type {Scene} from '../scene';
 
 function getEvening(dayCount: number): number {
@@ -45,6 +45,20 @@ async function fillBriefStep(phone: PhonePage): Promise<void> {
     await phone.tap('Birthday');
     await phone.tap('Seafood');
     await phone.fill('Budget per seat', '90');
+}
+
+async function openRevisedBooking(phone: PhonePage, server: SeedContext): Promise<void> {
+    const {id: proposalId} = await createConfirmedBooking(server, BIRTHDAY);
+    await server.call('ines', 'reviseBookingTerms', {proposalId, terms: {...SAMPLE_TERMS, pricePerSeatCents: 9500}});
+    await openBooking(phone, proposalId);
+}
+
+async function openBookingWithBalanceDue(phone: PhonePage, server: SeedContext): Promise<void> {
+    const pastContext = createContextAt(server, server.clock.now() - 8 * DAY_MS);
+    const {id} = await createConfirmedBooking(pastContext, {...BIRTHDAY, startsAt: getEvening(2)});
+    await server.paymentGateway.setSavedCard('dana', DECLINED_CARD);
+    await advanceBookings(server);
+    await openBooking(phone, id);
 }
 
 function createDetailScene(name: string, userId: string, prepare: NonNullable<Scene['prepare']>): Scene {
@@ -130,23 +144,53 @@ const detailScenes: Scene[] = [
         await openBooking(phone, 'danasanniversary');
         await phone.scrollToText('To finish');
     }),
-    createDetailScene('revision', 'dana', async (phone, server) => {
-        const {id: proposalId} = await createConfirmedBooking(server, BIRTHDAY);
-        await server.call('ines', 'reviseBookingTerms', {
-            proposalId,
-            terms: {...SAMPLE_TERMS, pricePerSeatCents: 9500},
-        });
-        await openBooking(phone, proposalId);
+    createDetailScene('revision', 'dana', openRevisedBooking),
+    createDetailScene('revision-accepted', 'dana', async (phone, server) => {
+        await openRevisedBooking(phone, server);
+        await phone.tap('Accept new terms');
+        await phone.waitForText('$95 a seat');
     }),
-    createDetailScene('balance-due', 'dana', async (phone, server) => {
-        const now = server.clock.now();
-        const {id} = await createConfirmedBooking(createContextAt(server, now - 8 * DAY_MS), {
-            ...BIRTHDAY,
-            startsAt: getEvening(2),
-        });
-        await server.paymentGateway.setSavedCard('dana', DECLINED_CARD);
-        await advanceBookings(server);
-        await openBooking(phone, id);
+    createDetailScene('revision-refused', 'dana', async (phone, server) => {
+        await openRevisedBooking(phone, server);
+        await phone.tap('Keep current terms');
+        await phone.page.getByText('proposed new terms').waitFor({state: 'hidden'});
+    }),
+    createDetailScene('revision-sent', 'ines', async (phone, server) => {
+        await openBooking(phone, (await createConfirmedBooking(server, BIRTHDAY)).id);
+        await phone.tap('Change pricing');
+        await phone.fill('Price per seat', '95');
+        await phone.tap('Ask Dana to accept');
+        await phone.waitForText('Waiting for Dana');
+    }),
+    createDetailScene('balance-due', 'dana', openBookingWithBalanceDue),
+    createDetailScene('balance-paid', 'dana', async (phone, server) => {
+        await openBookingWithBalanceDue(phone, server);
+        await phone.tap(/^Pay now/);
+        await phone.tap(/4242/);
+        await phone.tap(/^Confirm \$/);
+        await phone.waitForText('Balance paid');
+    }),
+    createDetailScene('address-changed', 'dana', async (phone, server) => {
+        await openBooking(phone, (await createAcceptedBooking(server, BIRTHDAY)).id);
+        await phone.tap(/sees the street once/);
+        await phone.fill('Street address', '9 Laurel Street');
+        await phone.tap('Save address');
+        await phone.page.getByText('Save address').waitFor({state: 'hidden'});
+        await phone.scrollToText('9 Laurel Street');
+    }),
+    createDetailScene('declined', 'dana', async (phone, server) => {
+        await openBooking(phone, (await createSentProposal(server, BIRTHDAY)).id);
+        await phone.tap('Decline proposal');
+        await phone.waitForText('Keep it');
+        await phone.tap('Decline proposal');
+        await phone.waitForText('Find a Chef');
+    }),
+    createDetailScene('cancelled', 'dana', async (phone, server) => {
+        await openBooking(phone, (await createConfirmedBooking(server, BIRTHDAY)).id);
+        await phone.tap('Cancel booking');
+        await phone.waitForText('Keep it');
+        await phone.tap('Cancel booking');
+        await phone.waitForText('Find a Chef');
     }),
     createDetailScene('late-terms-offline', 'dana', async (phone, server) => {
         const {id} = await createSentProposal(server, {
@@ -243,6 +287,21 @@ const guestScenes: Scene[] = [
             await phone.tap(/Jun Li/);
             await phone.tap(/Remove from the list/);
             await phone.waitForText('Remove and refund $75.00');
+        },
+    },
+    {
+        name: 'guests-resent',
+        route: 'Proposals/GuestList',
+        userId: 'dana',
+        async prepare(phone) {
+            await openGuestList(phone);
+            await phone.tap(/Owen Gallagher/);
+            await phone.tap(/Remove from the list/);
+            await phone.tap('Remove and refund $75.00');
+            await phone.page.getByText('Remove Owen Gallagher?').waitFor({state: 'hidden'});
+            await phone.tap(/Marcus Okafor/);
+            await phone.tap(/Resend invitation/);
+            await phone.waitForText('Sent to Marcus Okafor.');
         },
     },
     {

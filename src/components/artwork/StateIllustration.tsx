@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path} from 'react-native-svg';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {BRAND_COLORS, TONE_COLORS, type Tone} from '../../styles/colors';
 import {useTheme} from '../../styles/theme';
 import {Icon, type IconName} from '../Icon';
 
 const WIDTH = 210;
 const HEIGHT = 140;
+const COMPACT_SCALE = 0.65;
 
 /** What is served on the plate. */
 const SUBJECTS = {
@@ -36,9 +38,11 @@ export function StateIllustration({name}: {name: StateIllustrationName}): ReactE
     const {colors} = useTheme();
     const {icon, tone} = SUBJECTS[name];
     const {foreground, background} = TONE_COLORS[tone];
+    const scale = useIsCompact() ? COMPACT_SCALE : 1;
+    const size = {width: WIDTH * scale, height: HEIGHT * scale};
     return (
-        <View aria-hidden style={styles.frame}>
-            <Svg width={WIDTH} height={HEIGHT} style={styles.drawing}>
+        <View aria-hidden style={[styles.frame, size]}>
+            <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={styles.drawing}>
                 <Circle cx={108} cy={74} r={65} fill={colors.outlineVariant} opacity={0.5} />
                 <Circle cx={105} cy={69} r={65} fill={colors.surface} stroke={colors.outlineVariant} strokeWidth={2} />
                 <Circle cx={105} cy={69} r={58} fill="none" stroke={BRAND_COLORS.brass} strokeWidth={1} opacity={0.6} />
@@ -50,13 +54,13 @@ export function StateIllustration({name}: {name: StateIllustrationName}): ReactE
                 </G>
             </Svg>
             <View>
-                <Icon name={icon} size={42} color={foreground} />
+                <Icon name={icon} size={42 * scale} color={foreground} />
             </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    frame: {width: WIDTH, height: HEIGHT, alignItems: 'center', justifyContent: 'center'},
+    frame: {alignItems: 'center', justifyContent: 'center'},
     drawing: {position: 'absolute'},
 });

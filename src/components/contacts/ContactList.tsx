@@ -4,8 +4,8 @@ import type {ContactOption} from '../../entities/contactOption';
 import {createSearch} from '../../utils/createSearch';
 import {Avatar} from '../Avatar';
 import {DividedList} from '../Card';
+import {CheckMark} from '../CheckMark';
 import {SearchField} from '../form/TextField';
-import {Icon} from '../Icon';
 import {ListRow} from '../ListRow';
 import {Column} from '../Stack';
 import {Text} from '../Text';
@@ -33,13 +33,6 @@ function formatEmails({name, emails}: ContactOption): string {
 
 function ContactRow({option, selectedEmail, isMultiple, onPress}: ContactRowProps): ReactElement {
     const isSelected = selectedEmail !== undefined;
-    const checkbox = (
-        <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            size={24}
-            color={isSelected ? 'primary' : 'outline'}
-        />
-    );
     return (
         <Touchable
             role={isMultiple ? 'checkbox' : 'button'}
@@ -49,7 +42,7 @@ function ContactRow({option, selectedEmail, isMultiple, onPress}: ContactRowProp
                 title={option.label}
                 subtitle={(option.name && selectedEmail) || formatEmails(option)}
                 leading={<Avatar name={option.label} size={40} />}
-                trailing={isMultiple ? checkbox : null}
+                trailing={isMultiple ? <CheckMark isChecked={isSelected} /> : null}
             />
         </Touchable>
     );

@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {DinnerEvent} from '../../entities/event';
 import type {Ticket} from '../../entities/ticket';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useNavigation} from '../../hooks/useNavigation';
 import {BRAND_COLORS} from '../../styles/colors';
 import {createStylesHook, useTheme} from '../../styles/theme';
@@ -17,6 +18,7 @@ import {formatShortDate, formatTime} from '../../utils/formatDate';
 import {formatPrice} from '../../utils/formatMoney';
 
 const NOTCH_SIZE = 24;
+const HALF_WIDTH_STYLE = {width: '48%'} as const;
 
 interface TicketCardProps {
     ticket: Ticket;
@@ -29,7 +31,7 @@ interface TicketCardProps {
 
 function Fact({label, value}: {label: string; value: string}): ReactElement {
     return (
-        <Column gap={2}>
+        <Column gap={2} style={useIsCompact() && HALF_WIDTH_STYLE}>
             <Text variant="overline">{label}</Text>
             <Text variant="label">{value}</Text>
         </Column>
@@ -62,14 +64,15 @@ function Perforation(): ReactElement {
 export function TicketCard({ticket, event, isNew, children}: TicketCardProps): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
+    const isCompact = useIsCompact();
     return (
         <Animated.View entering={isNew ? FadeInDown.duration(MOTION_MS.standard) : undefined} style={styles.card}>
             <Touchable
                 accessibilityHint="Opens the dinner and its menu"
                 onPress={() => navigation.open('Discover/Event', {eventId: event.id})}>
                 <CoverImage cover={event.cover} style={styles.cover} />
-                <Row gap={12} style={styles.title}>
-                    <Column fill>
+                <Row wrap={isCompact} gap={8} style={styles.title}>
+                    <Column fill={!isCompact} style={styles.titleText}>
                         <Text variant="heading">{event.title}</Text>
                     </Column>
                     {ticket.isGroup && <Tag label="Group" />}
@@ -96,6 +99,7 @@ const useStyles = createStylesHook(colors => ({
     card: {overflow: 'hidden', borderRadius: RADIUS.sheet, backgroundColor: colors.surface},
     cover: {width: '100%', aspectRatio: 2.05},
     title: {paddingTop: 16, paddingHorizontal: SCREEN_PADDING},
+    titleText: {maxWidth: '100%'},
     facts: {paddingTop: 12, paddingBottom: 8, paddingHorizontal: SCREEN_PADDING},
     perforation: {marginHorizontal: -NOTCH_SIZE / 2},
     notch: {width: NOTCH_SIZE, height: NOTCH_SIZE, borderRadius: NOTCH_SIZE / 2, backgroundColor: BRAND_COLORS.green},

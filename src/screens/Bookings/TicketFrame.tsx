@@ -1,27 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {GREEN_THEME} from '../../components/GreenCard';
 import {IconButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {Row} from '../../components/Stack';
 import {useNavigation} from '../../hooks/useNavigation';
-import {BRAND_COLORS, DARK_COLORS} from '../../styles/colors';
-import {ThemeContext, type Theme} from '../../styles/theme';
+import {BRAND_COLORS} from '../../styles/colors';
+import {ThemeContext} from '../../styles/theme';
 import {SCREEN_PADDING} from '../../styles/tokens';
-
-/** For what is drawn directly on the green, which is the same in light and dark. */
-const GREEN_THEME: Theme = {
-    isDark: true,
-    colors: {
-        ...DARK_COLORS,
-        background: BRAND_COLORS.green,
-        surfaceVariant: BRAND_COLORS.greenRaised,
-        onSurface: BRAND_COLORS.cream,
-        onSurfaceVariant: BRAND_COLORS.cream,
-        primary: BRAND_COLORS.cream,
-        onPrimary: BRAND_COLORS.green,
-    },
-};
 
 /** The green screen behind a ticket. Its children get the green theme. */
 export function TicketFrame({onShare, children}: {onShare?(): void; children: ReactNode}): ReactElement {
@@ -35,7 +22,10 @@ export function TicketFrame({onShare, children}: {onShare?(): void; children: Re
                     <IconButton icon="close" label="Close" onPress={close} />
                     {onShare && <IconButton icon="export-variant" label="Share" onPress={onShare} />}
                 </Row>
-                <ScrollView contentContainerStyle={[styles.content, {paddingBottom: 20 + insets.bottom}]}>
+                {/* Without this setting, the first tap in a sheet rendered inside only dismisses the keyboard. */}
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[styles.content, {paddingBottom: 20 + insets.bottom}]}>
                     {children}
                 </ScrollView>
             </View>

@@ -14,8 +14,9 @@ import {createEventQuery} from '../../services/coreQueries';
 import {cacheTicket, createPastTicketsQuery, createUpcomingTicketsQuery} from '../../services/tickets';
 import {formatArea, formatCount, joinDetails} from '../../utils/formatText';
 import {UnavailableEventRow} from '../Discover/UnavailableEventRow';
+import {NextTicketCard} from './NextTicketCard';
 
-type ListItem = Ticket | {id: string; sectionTitle: string};
+type ListItem = {id: string; kind: 'title'; title: string} | {id: string; kind: 'next' | 'ticket'; ticket: Ticket};
 
 function getTicketTag(ticket: Ticket, event: DinnerEvent, now: number): TagProps | undefined {
     if (event.status === 'cancelled') {
@@ -30,7 +31,7 @@ function getTicketTag(ticket: Ticket, event: DinnerEvent, now: number): TagProps
     return undefined;
 }
 
-function TicketRow({ticket}: {ticket: Ticket}): ReactElement {
+function TicketRow({ticket, isNext}: {ticket: Ticket; isNext: boolean}): ReactElement {
     const client = useClient();
     const navigation = useNavigation();
     const now = useNow();
@@ -46,8 +47,9 @@ function TicketRow({ticket}: {ticket: Ticket}): ReactElement {
     }
 
     const party = ticket.friendName ? `For ${ticket.friendName}` : formatCount(ticket.seats, 'seat');
+    const Item = isNext && event.status === 'published' ? NextTicketCard : EventRow;
     return (
-        <EventRow
+        <Item
             event={event}
             subtitle={joinDetails(ticket.isGroup ? `Group of ${ticket.seats}` : party, formatArea(event))}
             tag={getTicketTag(ticket, event, now)}
@@ -56,8 +58,9 @@ function TicketRow({ticket}: {ticket: Ticket}): ReactElement {
     );
 }
 
-function createSection(sectionTitle: string, tickets: Ticket[]): ListItem[] {
-    return tickets.length > 0 ? [{id: sectionTitle, sectionTitle}, ...tickets] : [];
+function createSection(title: string, tickets: Ticket[], firstKind: 'next' | 'ticket' = 'ticket'): ListItem[] {
+    const rows = tickets.map((ticket, index) => ({id: ticket.id, kind: index === 0 ? firstKind : 'ticket', ticket}));
+    return rows.length > 0 ? [{id: title, kind: 'title', title}, ...rows] : [];
 }
 
 /** A cached list can hold a ticket that has since moved to the past one, so the two are merged and split again. */
@@ -68,6 +71,7 @@ function createListItems(upcoming: Ticket[], past: Ticket[], now: number): ListI
         ...createSection(
             'Upcoming',
             tickets.filter(ticket => !isPast(ticket) && ticket.status === 'paid'),
+            'next',
         ),
         ...createSection(
             'Refunded',
@@ -81,12 +85,12 @@ function createListItems(upcoming: Ticket[], past: Ticket[], now: number): ListI
 }
 
 function renderListItem(item: ListItem): ReactElement {
-    return 'sectionTitle' in item ? (
+    return item.kind === 'title' ? (
         <Text variant="heading" role="heading" style={SECTION_TITLE_STYLE}>
-            {item.sectionTitle}
+            {item.title}
         </Text>
     ) : (
-        <TicketRow ticket={item} />
+        <TicketRow ticket={item.ticket} isNext={item.kind === 'next'} />
     );
 }
 
@@ -108,7 +112,7 @@ export function TicketList(): ReactElement {
             query={{...pagedQuery, refresh: refreshLists}}
             items={upcoming.data && createListItems(upcoming.data, past.data ?? [], now)}
             renderItem={renderListItem}
-            getItemType={item => ('sectionTitle' in item ? 'section' : 'ticket')}
+            getItemType={item => item.kind}
             separator="none"
             empty={
                 <EmptyState

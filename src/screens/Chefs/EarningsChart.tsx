@@ -5,6 +5,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {MonthlyEarnings} from '../../entities/earnings';
 import {toClubTime} from '../../entities/time';
+import {BRAND_COLORS} from '../../styles/colors';
 import {createStylesHook} from '../../styles/theme';
 import {formatMonth} from '../../utils/formatDate';
 import {formatCents} from '../../utils/formatMoney';
@@ -52,6 +53,6 @@ export function EarningsChart({months, selectedMonth, onSelect}: EarningsChartPr
 
 const useStyles = createStylesHook(colors => ({
     column: {flex: 1, height: CHART_HEIGHT, gap: 6, justifyContent: 'flex-end'},
-    bar: {marginHorizontal: 5, borderRadius: 8, backgroundColor: colors.outlineVariant},
-    selectedBar: {backgroundColor: colors.primary},
+    bar: {marginHorizontal: 5, borderRadius: 8, backgroundColor: colors.outline},
+    selectedBar: {backgroundColor: BRAND_COLORS.gold},
 }));

@@ -3,6 +3,7 @@ import {AmountRow} from '../../components/AmountRow';
 import {Card, DividedList, Divider} from '../../components/Card';
 import {CoverThumbnail} from '../../components/CoverImage';
 import {EmptyState} from '../../components/EmptyState';
+import {GreenCard} from '../../components/GreenCard';
 import {IconButton} from '../../components/IconButton';
 import {IconTile, ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/QueryView';
@@ -19,6 +20,7 @@ import {
     type EarningsStatement,
 } from '../../entities/earnings';
 import {useCallableQuery} from '../../hooks/useCallableQuery';
+import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useUser} from '../../hooks/useSession';
 import {formatMonth, formatMonthDay} from '../../utils/formatDate';
@@ -51,23 +53,25 @@ function GroupRow({group}: {group: EarningsGroup}): ReactElement {
 }
 
 function Statement({statement}: {statement: EarningsStatement}): ReactElement {
+    const navigation = useNavigation();
     if (statement.groups.length === 0) {
         return (
             <EmptyState
                 illustration="receipt"
                 title="No earnings this month."
                 message="Tickets, private dinners and meal prep add up here."
+                action={{label: 'Plan a dinner', onPress: () => navigation.open('Work/NewDinner', {})}}
             />
         );
     }
     return (
         <>
-            <Column gap={10}>
+            <Card gap={10}>
                 <AmountRow label="Payments" cents={statement.grossCents} />
                 <AmountRow label="Refunds" cents={statement.netCents - statement.grossCents} />
                 <Divider />
                 <AmountRow isTotal label="Net earnings" cents={statement.netCents} />
-            </Column>
+            </Card>
             <Section title="By dinner" description="Refunds count in the month of their payment.">
                 <DividedList>
                     {statement.groups.map(group => (
@@ -88,7 +92,7 @@ export function EarningsScreen(): ReactElement {
     const netCents = statementQuery.data?.netCents ?? months?.find(entry => entry.month === month)?.netCents;
     return (
         <Screen>
-            <Card>
+            <GreenCard>
                 <Row>
                     <IconButton
                         icon="chevron-left"
@@ -111,12 +115,11 @@ export function EarningsScreen(): ReactElement {
                         onPress={() => setMonth(addMonths(month, 1))}
                     />
                 </Row>
-                {months ? (
+                {!months && <SkeletonBlock height={CHART_HEIGHT} />}
+                {months?.some(entry => entry.netCents !== 0) && (
                     <EarningsChart months={months} selectedMonth={month} onSelect={setMonth} />
-                ) : (
-                    <SkeletonBlock height={CHART_HEIGHT} />
                 )}
-            </Card>
+            </GreenCard>
             <QueryView query={statementQuery} skeleton={<RowsSkeleton rowCount={3} />}>
                 {statement => <Statement statement={statement} />}
             </QueryView>

@@ -1,19 +1,25 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Avatar} from '../../components/Avatar';
+import {Divider} from '../../components/Card';
+import {CoverBanner} from '../../components/CoverBanner';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
+import {ProgressBar} from '../../components/ProgressBar';
 import {QueryList} from '../../components/QueryList';
 import {Screen} from '../../components/Screen';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
+import type {DinnerEvent} from '../../entities/event';
 import type {Attendee} from '../../entities/ticket';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useQuery} from '../../hooks/useQuery';
 import {useUser} from '../../hooks/useSession';
 import {createEventQuery} from '../../services/coreQueries';
 import {createAttendeesQuery} from '../../services/tickets';
-import {formatShortDate} from '../../utils/formatDate';
+import {formatDateTime} from '../../utils/formatDate';
 import {formatCount, joinDetails} from '../../utils/formatText';
+import {ChefSection} from './EventSections';
 
 function AttendeeRow({attendee}: {attendee: Attendee}): ReactElement {
     const navigation = useNavigation();
@@ -22,7 +28,7 @@ function AttendeeRow({attendee}: {attendee: Attendee}): ReactElement {
     return (
         <ListRow
             leading={<Avatar name={attendee.displayName} photoId={attendee.photoId} />}
-            title={companionCount > 0 ? `${attendee.displayName} +${companionCount}` : attendee.displayName}
+            title={attendee.displayName}
             subtitle={joinDetails(
                 isSelf && 'You',
                 companionCount > 0 && `With ${formatCount(companionCount, 'guest')}`,
@@ -32,26 +38,43 @@ function AttendeeRow({attendee}: {attendee: Attendee}): ReactElement {
     );
 }
 
+function TableSummary({event}: {event: DinnerEvent}): ReactElement {
+    const dateTag = {label: formatDateTime(event.startsAt), tone: 'neutral'} as const;
+    return (
+        <Column gap={12}>
+            <CoverBanner cover={event.cover} tag={dateTag} />
+            <Column gap={2}>
+                <Text variant="heading" role="heading">
+                    {event.title}
+                </Text>
+                <Text variant="secondary">{`${event.seatsSold} of ${event.capacity} seats taken`}</Text>
+            </Column>
+            <ProgressBar fraction={event.seatsSold / event.capacity} />
+            <Column>
+                <ChefSection event={event} />
+                <Divider />
+            </Column>
+            <Text variant="overline" role="heading" style={styles.listTitle}>
+                At the table
+            </Text>
+        </Column>
+    );
+}
+
 export function AttendeesScreen({eventId}: {eventId: string}): ReactElement {
     const query = useQuery(createAttendeesQuery(eventId));
     const {data: event} = useQuery(createEventQuery(eventId));
-    const header = event && (
-        <Column gap={2} style={HEADER_STYLE}>
-            <Text variant="heading">{event.title}</Text>
-            <Text variant="secondary">{joinDetails(formatShortDate(event.startsAt), `${event.seatsSold} going`)}</Text>
-        </Column>
-    );
     return (
         <Screen isScrollable={false}>
             <QueryList
                 query={query}
                 items={query.data}
                 renderItem={attendee => <AttendeeRow attendee={attendee} />}
-                header={header}
+                header={event && <TableSummary event={event} />}
                 empty={<EmptyState title="No one yet." message="The first seats at this table are still open." />}
             />
         </Screen>
     );
 }
 
-const HEADER_STYLE = {paddingBottom: 8};
+const styles = StyleSheet.create({listTitle: {paddingTop: 8}});

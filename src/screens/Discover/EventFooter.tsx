@@ -9,6 +9,7 @@ import {getPurchasableSeatCount, hasEventEnded, isOpenForTickets, type Ticket} f
 import {isActiveMember} from '../../entities/user';
 import {useCallable} from '../../hooks/useAction';
 import {useClient} from '../../hooks/useClient';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
@@ -37,6 +38,7 @@ function FooterNote({text}: {text: string}): ReactElement {
 /** The price and the seats left beside one action, which is disabled with its reason if the member cannot buy. */
 function SaleBar({event, seatCount, note, button}: SaleBarProps): ReactElement {
     const isOnline = useIsOnline();
+    const isCompact = useIsCompact();
     const isMember = isActiveMember(useUser());
     const offlineReason = isOnline ? null : 'Reconnect to buy seats.';
     const disabledReason = isMember ? offlineReason : 'You can buy seats once your membership is active.';
@@ -51,7 +53,12 @@ function SaleBar({event, seatCount, note, button}: SaleBarProps): ReactElement {
                         {formatSeatsLeft(seatCount)}
                     </Text>
                 </Column>
-                <Button {...button} isDisabled={disabledReason !== null} style={styles.saleButton} />
+                <Button
+                    {...button}
+                    isCompact={isCompact}
+                    isDisabled={disabledReason !== null}
+                    style={styles.saleButton}
+                />
             </Row>
         </BottomBar>
     );
@@ -81,6 +88,7 @@ function TicketHolderBar({event, tickets, canBringFriend}: EventFooterProps & {c
     const client = useClient();
     const navigation = useNavigation();
     const isOnline = useIsOnline();
+    const pairedProps = {isCompact: useIsCompact(), style: styles.pairedButton};
     const hasEnded = hasEventEnded(event, useNow());
     const eventId = event.id;
     const seatCount = tickets.reduce((sum, {seats}) => sum + seats, 0);
@@ -103,7 +111,7 @@ function TicketHolderBar({event, tickets, canBringFriend}: EventFooterProps & {c
                         variant="secondary"
                         isDisabled={!isOnline}
                         onPress={() => navigation.open('Discover/Checkout', {eventId, isForFriend: true})}
-                        style={styles.pairedButton}
+                        {...pairedProps}
                     />
                 )}
                 {hasEnded && (
@@ -111,10 +119,10 @@ function TicketHolderBar({event, tickets, canBringFriend}: EventFooterProps & {c
                         label="Your review"
                         variant="secondary"
                         onPress={() => navigation.open('Community/Review', {eventId})}
-                        style={styles.pairedButton}
+                        {...pairedProps}
                     />
                 )}
-                <Button label="View ticket" onPress={openTicket} style={styles.pairedButton} />
+                <Button label="View ticket" onPress={openTicket} {...pairedProps} />
             </Row>
         </BottomBar>
     );
@@ -168,5 +176,5 @@ export function EventFooter({event, tickets}: EventFooterProps): ReactElement {
 
 const styles = StyleSheet.create({
     saleButton: {width: '52%', paddingHorizontal: 8},
-    pairedButton: {flexGrow: 1, paddingHorizontal: 12},
+    pairedButton: {flexGrow: 1, paddingHorizontal: 8},
 });

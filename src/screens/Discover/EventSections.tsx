@@ -101,11 +101,11 @@ export function MenuSection({event}: {event: DinnerEvent}): ReactElement {
 }
 
 /** The map is centred on the town, never on the venue. An unknown town gets no map. */
-export function AreaSection({event, hasAddress}: {event: DinnerEvent; hasAddress: boolean}): ReactElement | null {
+export function AreaSection({event, hasAddress}: {event: DinnerEvent; hasAddress: boolean}): ReactElement {
     const {AreaMap} = usePlatform();
     const center = findTownCenter(event);
     if (!center) {
-        return null;
+        return <Section title="The area" description={`A private home in ${formatArea(event)}.`} />;
     }
     return (
         <Section title="The area">

@@ -1,13 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip, toOptions} from '../../components/Chip';
-import {DISMISSAL_DELAY_MS, OptionSheet} from '../../components/OptionSheet';
+import {OptionSheet} from '../../components/OptionSheet';
 import {STATE_NAMES} from '../../entities/address';
 import type {DatePreset, DiscoverFilters} from '../../entities/discoverFilters';
 import {DINING_STYLE_LABELS} from '../../entities/menu';
 import {getClubDate} from '../../entities/time';
 import {usePlatform} from '../../hooks/useClient';
 import {useNow} from '../../hooks/useNow';
+import {waitForSheetDismissal} from '../../navigation/sheetRegistry';
 import {SCREEN_PADDING} from '../../styles/tokens';
 import {formatShortDate} from '../../utils/formatDate';
 
@@ -47,7 +48,7 @@ export function FilterBar({filters, onChange}: FilterBarProps): ReactElement {
 
     function selectDate(option: DatePreset | 'day' | null): void {
         if (option === 'day') {
-            setTimeout(() => setOpenPicker('day'), DISMISSAL_DELAY_MS);
+            void waitForSheetDismissal().then(() => setOpenPicker('day'));
         } else {
             onChange({...filters, date: option});
         }

@@ -4,7 +4,6 @@ import {Logo} from '../../components/artwork/Logo';
 import {CoverImage} from '../../components/CoverImage';
 import type {IconName} from '../../components/Icon';
 import {IconTile} from '../../components/ListRow';
-import {DISMISSAL_DELAY_MS} from '../../components/OptionSheet';
 import {Sheet, type SheetProps} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -14,6 +13,7 @@ import {createWebLink} from '../../entities/link';
 import {useAction} from '../../hooks/useAction';
 import {usePlatform} from '../../hooks/useClient';
 import {useNavigation} from '../../hooks/useNavigation';
+import {waitForSheetDismissal} from '../../navigation/sheetRegistry';
 import type {ShareRequest} from '../../platform/ShareService';
 import {createStylesHook} from '../../styles/theme';
 import {RADIUS} from '../../styles/tokens';
@@ -49,7 +49,7 @@ export function ShareSheet({
         // The link still previews without the tile, so a failed capture does not stop the share.
         const imageUri = tile.current && (await share.captureView(tile.current).catch(crashReporter.captureError));
         onClose();
-        await new Promise(resolve => setTimeout(resolve, DISMISSAL_DELAY_MS));
+        await waitForSheetDismissal();
         const message = `Join me at ${event.title} on Tableleaf: ${link}`;
         await share
             .share({channel, title: event.title, message, imageUri: imageUri || undefined})

@@ -3,13 +3,12 @@ import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {getEventCutoff, type DinnerEvent} from '../../entities/event';
 import {hasEventEnded} from '../../entities/ticket';
-import {usePlatform} from '../../hooks/useClient';
-import {useNavigation} from '../../hooks/useNavigation';
+import {useDirections} from '../../hooks/useDirections';
 import {useNow} from '../../hooks/useNow';
 import {useIsOnline} from '../../hooks/useSession';
 import type {VenueState} from '../../hooks/useVenue';
 import {formatDeadline, formatShortDate} from '../../utils/formatDate';
-import {formatAddress, formatArea} from '../../utils/formatText';
+import {formatArea} from '../../utils/formatText';
 
 interface VenueRowProps {
     event: DinnerEvent;
@@ -48,8 +47,7 @@ function describeHiddenAddress({event, venue, hasPaidTicket}: VenueRowProps, now
 
 /** The street address with Directions if the member has it, and otherwise the city and when the address unlocks. */
 export function VenueRow(props: VenueRowProps): ReactElement {
-    const {links} = usePlatform();
-    const {showToast} = useNavigation();
+    const openDirections = useDirections();
     const subtitle = describeHiddenAddress(props, useNow(), useIsOnline());
     const {address} = props.venue;
     if (!address) {
@@ -63,11 +61,7 @@ export function VenueRow(props: VenueRowProps): ReactElement {
             tone="positive"
             title={address.line1}
             subtitle={<ActionSubtitle text={`${formatArea(address)} ${address.zip}`} actionLabel="Directions" />}
-            onPress={() =>
-                links
-                    .openDirections(formatAddress(address))
-                    .catch(() => showToast('We couldn’t open a maps app on this phone.', 'error'))
-            }
+            onPress={() => openDirections(address)}
         />
     );
 }

@@ -1,15 +1,18 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {StateIllustration} from '../../components/artwork/StateIllustration';
 import {SubmitButton} from '../../components/BottomBar';
+import {CoverThumbnail} from '../../components/CoverImage';
 import {FormTextField} from '../../components/form/TextField';
 import {Screen} from '../../components/Screen';
-import {Column} from '../../components/Stack';
+import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {proposalsCallables} from '../../entities/callables/proposals';
+import type {Cover} from '../../entities/cover';
 import {useCallable} from '../../hooks/useAction';
 import {useNavigation} from '../../hooks/useNavigation';
+
+const INVITATION_COVER: Cover = {imageId: null, dish: 'tart', cloth: 'plum'};
 
 export function EnterCodeScreen(): ReactElement {
     const navigation = useNavigation();
@@ -26,20 +29,21 @@ export function EnterCodeScreen(): ReactElement {
     });
     return (
         <Screen footer={<SubmitButton label="Open invitation" action={redemption} onPress={redeemCode} />}>
-            <Column gap={8} align="center">
-                <StateIllustration name="ticket" />
-                <Text variant="heading" role="heading" align="center">
-                    Someone saved you a seat.
-                </Text>
-                <Text color="onSurfaceVariant" align="center">
-                    Enter the code from your invitation email.
-                </Text>
-            </Column>
+            <Row gap={12}>
+                <Column fill gap={4}>
+                    <Text variant="heading" role="heading">
+                        Someone saved you a seat.
+                    </Text>
+                    <Text color="onSurfaceVariant">Enter the code from your invitation email.</Text>
+                </Column>
+                <CoverThumbnail cover={INVITATION_COVER} size={72} />
+            </Row>
             <FormTextField
                 control={control}
                 name="code"
                 label="Invitation code"
                 placeholder="XXXXX-XXXXX"
+                autoFocus
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}

@@ -139,7 +139,6 @@ function UnavailableGuestList({proposal}: {proposal: Proposal}): ReactElement {
             ) : (
                 <GoneState title="Not just yet." message={proposalsErrors['booking-unconfirmed']} />
             )}
-            <DiscardGuard isDirty={false} />
         </Screen>
     );
 }

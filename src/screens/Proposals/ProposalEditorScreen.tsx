@@ -126,7 +126,6 @@ function ProposalEditor({proposal}: {proposal: Proposal}): ReactElement {
         return (
             <Screen>
                 <GoneState title="This can’t be changed now." message={message} />
-                <DiscardGuard isDirty={false} />
             </Screen>
         );
     }

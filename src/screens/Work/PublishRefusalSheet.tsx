@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
-import {DISMISSAL_DELAY_MS} from '../../components/OptionSheet';
 import {Column} from '../../components/Stack';
 import {CERTIFICATION_LABELS, CERTIFICATION_TYPES, getMissingCertificationTypes} from '../../entities/certification';
 import {commonErrors} from '../../entities/errors/common';
@@ -17,7 +16,7 @@ export function PublishRefusalSheet({sheet}: {sheet: Disclosure}): ReactElement 
 
     function openCertificates(): void {
         sheet.close();
-        setTimeout(() => navigation.open('Profile/Certificates'), DISMISSAL_DELAY_MS);
+        navigation.open('Profile/Certificates');
     }
 
     return (

@@ -2,17 +2,17 @@ import type {ReactElement} from 'react';
 import {DividedList} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {getHostTicketId, isBookingConfirmed, isProposalClosed} from '../../../entities/proposal';
-import {usePlatform} from '../../../hooks/useClient';
+import {useDirections} from '../../../hooks/useDirections';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useNavigation} from '../../../hooks/useNavigation';
 import {useQuery} from '../../../hooks/useQuery';
 import {createBookingVenueQuery} from '../../../services/proposals';
-import {formatAddress, formatArea, getFirstName} from '../../../utils/formatText';
+import {formatArea, getFirstName} from '../../../utils/formatText';
 import {AddressSheet} from './AddressSheet';
 import type {BookingView} from './bookingView';
 
 function AddressRow({proposal, party}: BookingView): ReactElement {
-    const {links} = usePlatform();
+    const openDirections = useDirections();
     const sheet = useDisclosure();
     const isConfirmed = isBookingConfirmed(proposal);
     const source = party === 'host' || isConfirmed ? createBookingVenueQuery(proposal.id) : null;
@@ -24,13 +24,12 @@ function AddressRow({proposal, party}: BookingView): ReactElement {
         return <ListRow icon="map-marker-outline" title={area} subtitle={subtitle} />;
     }
     if (!isPending) {
-        const openDirections = (): Promise<void> => links.openDirections(formatAddress(address));
         return (
             <ListRow
                 icon="map-marker-outline"
                 title={address.line1}
                 subtitle={`${area} · Directions`}
-                onPress={openDirections}
+                onPress={() => openDirections(address)}
             />
         );
     }

@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {SubmitButton} from '../../../components/BottomBar';
+import {Button} from '../../../components/Button';
 import {Card, Divider} from '../../../components/Card';
 import {Column, Row} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {getEventCutoff} from '../../../entities/event';
 import {getTotalCents, type Terms} from '../../../entities/proposal';
 import {useCallable} from '../../../hooks/useAction';
+import {useIsOnline} from '../../../hooks/useSession';
 import {formatDeadline} from '../../../utils/formatDate';
 import {formatPrice} from '../../../utils/formatMoney';
 import {getFirstName} from '../../../utils/formatText';
@@ -36,7 +38,8 @@ function ComparisonRow({label, current, revised}: {label: string; current: strin
 
 function RevisionButtons({proposal}: BookingView): ReactElement {
     const acceptance = useCallable('answerBookingRevision');
-    const refusal = useCallable('answerBookingRevision');
+    const refusal = useCallable('answerBookingRevision', {showsErrorToast: true});
+    const isOnline = useIsOnline();
     const reference = {proposalId: proposal.id, termsVersion: proposal.termsVersion};
     return (
         <Column gap={8}>
@@ -45,10 +48,11 @@ function RevisionButtons({proposal}: BookingView): ReactElement {
                 action={acceptance}
                 onPress={() => acceptance.run({...reference, isAccepted: true})}
             />
-            <SubmitButton
+            <Button
                 label="Keep current terms"
                 variant="secondary"
-                action={refusal}
+                isLoading={refusal.isPending}
+                isDisabled={!isOnline || acceptance.isPending}
                 onPress={() => refusal.run({...reference, isAccepted: false})}
             />
         </Column>

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement, ReactNode} from 'react';
 import {useController, useForm, useWatch, type UseFormReturn} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {DateTimeField} from '../../../components/form/DateTimeField';
 import {FormTextField} from '../../../components/form/TextField';
 import {Column, Row} from '../../../components/Stack';
@@ -49,8 +50,8 @@ export function DinnerFields({
                 autoCapitalize="words"
                 maxLength={80}
             />
-            <Row gap={12} align="flex-start">
-                <Column fill>
+            <Row wrap gap={12} align="flex-start">
+                <Column style={styles.halfField}>
                     <DateTimeField
                         mode="date"
                         label="Date"
@@ -60,7 +61,7 @@ export function DinnerFields({
                         error={date.fieldState.error?.message}
                     />
                 </Column>
-                <Column fill>
+                <Column style={styles.halfField}>
                     <DateTimeField
                         mode="time"
                         label="Time"
@@ -77,3 +78,5 @@ export function DinnerFields({
         </Column>
     );
 }
+
+const styles = StyleSheet.create({halfField: {flexGrow: 1, flexBasis: 150}});

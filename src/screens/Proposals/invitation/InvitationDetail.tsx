@@ -6,7 +6,6 @@ import {CoverImage} from '../../../components/CoverImage';
 import {CompactAllergyFields} from '../../../components/form/AllergyFields';
 import {ListRow} from '../../../components/ListRow';
 import {MenuCard} from '../../../components/MenuCard';
-import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Column} from '../../../components/Stack';
@@ -19,10 +18,10 @@ import {useNavigation} from '../../../hooks/useNavigation';
 import {useUser} from '../../../hooks/useSession';
 import {acceptInvitation} from '../../../services/proposals';
 import {RADIUS} from '../../../styles/tokens';
-import {formatAllergenConflicts} from '../../../utils/formatAllergenConflicts';
 import {formatDeadline, formatLongDate, formatTimeRange} from '../../../utils/formatDate';
 import {formatCents, formatPrice} from '../../../utils/formatMoney';
 import {formatArea, getFirstName} from '../../../utils/formatText';
+import {AllergyConflictNotice} from '../../Discover/CheckoutSections';
 import {DeclineButton} from './DeclineButton';
 
 interface InvitationDetailProps {
@@ -99,7 +98,6 @@ export function InvitationDetail(props: InvitationDetailProps): ReactElement {
     const [allergies, setAllergies] = useState(useUser().allergies);
     const acceptance = useAction(acceptInvitation);
     const isSeated = hasTicket(invitation);
-    const conflicts = formatAllergenConflicts(menu, allergies.allergens);
     const chefName = getFirstName(event.chefName);
     const ticketId = invitation.id;
 
@@ -143,7 +141,7 @@ export function InvitationDetail(props: InvitationDetailProps): ReactElement {
             {!isSeated && (
                 <Section variant="title" title="Your allergies" description={`Only ${chefName} sees this.`}>
                     <CompactAllergyFields value={allergies} onChange={setAllergies} />
-                    {conflicts !== '' && <Notice tone="error" message={`${conflicts} We’ll let ${chefName} know.`} />}
+                    <AllergyConflictNotice event={event} allergens={allergies.allergens} />
                 </Section>
             )}
             <Section title="The menu" description={menu?.title ?? `${chefName} is still working on it.`}>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {EventRow} from '../../../components/EventRow';
 import {Text} from '../../../components/Text';
+import {ThreadUnreadBadge} from '../../../components/UnreadBadge';
 import {getOtherParty, getPartyName, type Party} from '../../../entities/proposal';
 import {useNavigation} from '../../../hooks/useNavigation';
 import {formatCount, joinDetails} from '../../../utils/formatText';
@@ -36,6 +37,7 @@ export function BookingRowView({row, party, now}: {row: BookingRow; party: Party
                         row.proposal.visibility === 'public' && 'Public',
                     )}
                     tag={getBookingTag(row.proposal, party, now)}
+                    badge={<ThreadUnreadBadge kind="proposal" id={row.id} />}
                     onPress={() => navigation.open('Proposals/Detail', {proposalId: row.id})}
                 />
             );

@@ -4,7 +4,6 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {ListRow} from '../../../components/ListRow';
 import {MenuCard} from '../../../components/MenuCard';
 import {MenuPickerSheet} from '../../../components/MenuPickerSheet';
-import {DISMISSAL_DELAY_MS} from '../../../components/OptionSheet';
 import {Section} from '../../../components/Section';
 import {canSwapMenu, isChefDraft, isDinnerEditable} from '../../../entities/dinner';
 import {getEventCutoff, type DinnerEvent} from '../../../entities/event';
@@ -17,8 +16,8 @@ import {formatDeadline} from '../../../utils/formatDate';
 import {formatMenuSize} from '../../../utils/formatMenu';
 import {AddedAllergensNotice} from '../AddedAllergensNotice';
 
-/** Leaves time for the picker or the Menu Builder to close, since iOS presents one modal at a time. */
-const CONFIRMATION_DELAY_MS = 5 * DISMISSAL_DELAY_MS;
+/** Leaves time for the Menu Builder to close, since iOS presents one modal at a time. */
+const CONFIRMATION_DELAY_MS = 500;
 
 function SwapMenuRow({event}: {event: DinnerEvent}): ReactElement {
     const navigation = useNavigation();
