@@ -39,6 +39,7 @@ module.exports = {
             ...shared,
             displayName: 'app',
             preset: '@react-native/jest-preset',
+            testEnvironment: '<rootDir>/__tests__/support/appEnvironment.js',
             testMatch: APP_TESTS,
             resolver: '<rootDir>/__tests__/support/appResolver.js',
             transform: {'\\.mjs$': 'babel-jest', '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},

@@ -52,22 +52,42 @@ export function getVisibleScreen() {
     return within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
 }
 
+/** Polls `query` until it has a match. A `getBy` query would print the whole tree on every miss, which is slow. */
+function waitForMatches<Match>(description: string, query: () => Match[]) {
+    return waitFor(() => {
+        const matches = query();
+        if (matches.length === 0) {
+            throw new Error(`Found no ${description}`);
+        }
+        return matches;
+    });
+}
+
 /** Waits for `text` on the visible screen. Use `screen.findByText` for a toast or the payment sheet. */
-export function findText(text: string | RegExp) {
-    return waitFor(() => getVisibleScreen().getAllByText(text)[0]!);
+export async function findText(text: string | RegExp) {
+    return (await waitForMatches(`text=${text}`, () => getVisibleScreen().queryAllByText(text)))[0]!;
 }
 
 /** Waits for an enabled control and presses it. Of several matches it takes the last, which is the topmost. */
 export async function press(name: string | RegExp) {
-    fireEvent.press(await waitFor(() => screen.getAllByRole(CONTROL_ROLE, {name, disabled: false}).at(-1)!));
+    const controls = await waitForMatches(`enabled control with name=${name}`, () =>
+        screen.queryAllByRole(CONTROL_ROLE, {name, disabled: false}),
+    );
+    fireEvent.press(controls.at(-1)!);
 }
 
 export async function pressTab(label: string) {
-    fireEvent.press(await waitFor(() => getVisibleScreen().getByTestId(`tab-${label}`)));
+    const [tab] = await waitForMatches(`tab with label=${label}`, () =>
+        getVisibleScreen().queryAllByTestId(`tab-${label}`),
+    );
+    fireEvent.press(tab!);
 }
 
 export async function typeText(label: string, text: string) {
-    fireEvent.changeText(await waitFor(() => getVisibleScreen().getAllByLabelText(label).at(-1)!), text);
+    const fields = await waitForMatches(`field with label=${label}`, () =>
+        getVisibleScreen().queryAllByLabelText(label),
+    );
+    fireEvent.changeText(fields.at(-1)!, text);
 }
 
 /** Renders the phone's screens through react-native-navigation's mock. Launching again acts as a restart. */

@@ -27,7 +27,10 @@ export function runScript(main: (addCleanup: (cleanup: Cleanup) => void) => Prom
     }
 
     function exitWithError(error: unknown): Promise<void> {
-        console.error(error instanceof SetupError ? error.message : error);
+        // Writing to a closed terminal throws too, so a second error is not printed.
+        if (!isExiting) {
+            console.error(error instanceof SetupError ? error.message : error);
+        }
         return exit(1);
     }
 
