@@ -4,6 +4,7 @@ import type {PhonePage} from '../../browser/PhonePage';
 import {createMember} from '../../seed/builders';
 import {createPlan, startSubscription} from '../../seed/mealPrepBuilders';
 import {createContextAt} from '../../seed/seedContext';
+import {blockFirestoreRequests} from '../networkFaults';
 import type {Scene} from '../scene';
 
 const PLAN = {planId: 'inesWeeknights'};
@@ -135,6 +136,26 @@ const guestScenes: Scene[] = [
         route: 'MealPrep/Subscription',
         userId: 'nora',
         prepare: phone => phone.open('MealPrep/Subscription', {subscriptionId: 'missing'}),
+    },
+    {
+        name: 'plans-loading',
+        route: 'MealPrep/Plans',
+        userId: 'sam',
+        isLoading: true,
+        async prepare(phone) {
+            await blockFirestoreRequests(phone);
+            await phone.open('MealPrep/Plans');
+        },
+    },
+    {
+        name: 'plan-offline-uncached',
+        route: 'MealPrep/Plan',
+        userId: 'jun',
+        async prepare(phone) {
+            await blockFirestoreRequests(phone);
+            await phone.setDevice({isOnline: false});
+            await phone.open('MealPrep/Plan', PLAN);
+        },
     },
 ];
 

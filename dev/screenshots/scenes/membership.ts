@@ -10,6 +10,7 @@ import type {PhonePage} from '../../browser/PhonePage';
 import {APPROVED_CARD} from '../../functions/fakePaymentGateway';
 import {createApplication, renderSpecimenPhoto} from '../../seed/applicants';
 import type {SeedContext} from '../../seed/seedContext';
+import {blockFirestoreRequests} from '../networkFaults';
 import type {Scene} from '../scene';
 
 type Prepare = NonNullable<Scene['prepare']>;
@@ -152,4 +153,47 @@ export const membershipScenes: Scene[] = [
     defineProfileScene('about', 'Profile/About', 'dana', /About Tableleaf/),
     defineProfileScene('delete-account-blocked', 'Profile/DeleteAccount', 'dana', /Delete account/),
     defineProfileScene('delete-account', 'Profile/DeleteAccount', 'nora', /Delete account/),
+    {
+        name: 'payments-card-in-use',
+        route: 'Profile/Payments',
+        userId: 'dana',
+        async prepare(phone) {
+            await phone.open('Profile/Payments');
+            await phone.tap('Remove card');
+            await phone.tap('Remove');
+            await phone.getActiveArea().getByRole('alert').waitFor();
+        },
+    },
+    {
+        name: 'payments-card-removed',
+        route: 'Profile/Payments',
+        userId: 'nora',
+        async prepare(phone, server) {
+            await server.paymentGateway.setSavedCard('nora', APPROVED_CARD);
+            await phone.open('Profile/Payments');
+            await phone.tap('Remove card');
+            await phone.tap('Remove');
+            await phone.waitForText('Add a card');
+        },
+    },
+    {
+        name: 'payments-loading',
+        route: 'Profile/Payments',
+        userId: 'sam',
+        isLoading: true,
+        async prepare(phone) {
+            await blockFirestoreRequests(phone);
+            await phone.open('Profile/Payments');
+        },
+    },
+    {
+        name: 'delete-account-error',
+        route: 'Profile/DeleteAccount',
+        userId: 'sam',
+        async prepare(phone) {
+            await phone.page.route('**/listCommitments', request => request.abort());
+            await phone.open('Profile/DeleteAccount');
+            await phone.waitForText('Try again');
+        },
+    },
 ];

@@ -1,6 +1,7 @@
 import type {PhonePage} from '../../browser/PhonePage';
 import {renderReceipt, type ReceiptTextRow} from '../../receipts/renderReceipt';
 import {setUsedScanCount, subscribeChef} from '../../seed/pantryBuilders';
+import {blockFirestoreRequests} from '../networkFaults';
 import type {Scene} from '../scene';
 
 const RECEIPT_ROWS: ReceiptTextRow[] = [
@@ -265,6 +266,38 @@ export const pantryScenes: Scene[] = [
             await openShoppingList(phone, 'oysters');
             await phone.tap('AI list');
             await phone.scrollToText(/^Based on your/);
+        },
+    },
+    {
+        name: 'list-loading',
+        route: 'Pantry/List',
+        userId: 'rafael',
+        isLoading: true,
+        async prepare(phone) {
+            await blockFirestoreRequests(phone);
+            await phone.open('Pantry/List');
+        },
+    },
+    {
+        name: 'scan-error',
+        route: 'Pantry/Scan',
+        userId: 'theo',
+        async prepare(phone) {
+            await phone.page.route('**/scanReceipt', request => request.abort());
+            await submitReceipt(phone, RECEIPT_ROWS);
+            await phone.waitForText('Try this photo again');
+        },
+    },
+    {
+        name: 'shopping-list-after-receipt',
+        route: 'Pantry/ShoppingList',
+        userId: 'ines',
+        async prepare(phone) {
+            await submitReceipt(phone, RECEIPT_ROWS);
+            await phone.tap(/^Save \d+ prices/);
+            await phone.waitForText(/^Saved \d+ prices/);
+            await openShoppingList(phone, 'littlenecks');
+            await phone.scrollToText('Heavy cream');
         },
     },
 ];

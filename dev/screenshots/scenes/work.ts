@@ -4,6 +4,7 @@ import type {PhonePage} from '../../browser/PhonePage';
 import {createChef} from '../../seed/builders';
 import {createDraftDinner, createDraftMenu} from '../../seed/dinnerBuilders';
 import type {SeedContext} from '../../seed/seedContext';
+import {blockFirestoreRequests} from '../networkFaults';
 import type {Scene} from '../scene';
 
 function getDateIn(server: SeedContext, dayCount: number): string {
@@ -204,4 +205,45 @@ export const workScenes: Scene[] = [
         'mei',
     ),
     defineScene('roster-not-allowed', 'Work/Roster', phone => phone.open('Work/Roster', {eventId: 'bistro'})),
+    {
+        ...defineScene(
+            'menus-loading',
+            'Work/Menus',
+            async phone => {
+                await blockFirestoreRequests(phone);
+                await phone.open('Work/Menus');
+            },
+            'rafael',
+        ),
+        isLoading: true,
+    },
+    defineScene('builder-food-cost', 'Work/MenuBuilder', async phone => {
+        await openBuilder(phone);
+        await phone.tap(/^Grilled sardines/);
+        await phone.tap('Add ingredient');
+        await phone.fill('Search your pantry', 'Smoked eel');
+        await phone.tap(/^Create “Smoked eel”/);
+        await phone.fill('Price per lb', '24');
+        await phone.tap('Add to pantry');
+        await phone.fill('Amount', '1 1/2');
+        await phone.tap('Add to dish');
+        await phone.waitForText('1.5 lb · $36.00');
+        await phone.tap('Done');
+        await phone.scrollToText(/of your \$85 price/);
+    }),
+    defineScene('roster-swapped', 'Work/Roster', async phone => {
+        await openRoster(phone, 'oysters');
+        await phone.tap('Menu');
+        await phone.tap(/^Swap the menu/);
+        await phone.tap(/^Caldo Verde/);
+        await phone.tap('Use this menu');
+        await phone.waitForText(/^The menu is now/);
+        await phone.scrollToText('Caldo Verde by the Fire');
+    }),
+    defineScene('edit-dinner-venue', 'Work/EditDinner', async phone => {
+        await phone.open('Work/EditDinner', {eventId: 'littlenecks'});
+        await phone.fill('Price per seat', '');
+        await phone.tap('Save changes');
+        await phone.waitForText('Check the price.');
+    }),
 ];

@@ -8,6 +8,7 @@ import {MAX_CHEF_NOTE_LENGTH} from '../../entities/callables/mealPrep';
 import {getRefundCents, type MealPrepOrder} from '../../entities/mealPrepOrder';
 import type {Subscription} from '../../entities/subscription';
 import {useCallable} from '../../hooks/useAction';
+import type {Disclosure} from '../../hooks/useDisclosure';
 import {useQuery} from '../../hooks/useQuery';
 import {createRefundableOrdersQuery} from '../../services/mealPrep/orderQueries';
 import {formatMonthDay} from '../../utils/formatDate';
@@ -16,7 +17,8 @@ import {getFirstName} from '../../utils/formatText';
 
 interface ChefSheetProps {
     subscription: Subscription;
-    onClose(): void;
+    /** The component stays mounted while the sheet is closed, which keeps the typed note. */
+    sheet: Disclosure;
 }
 
 function NoteField({name, value, onChange}: {name: string; value: string; onChange(note: string): void}): ReactElement {
@@ -31,13 +33,13 @@ function NoteField({name, value, onChange}: {name: string; value: string; onChan
     );
 }
 
-export function DeclineSheet({subscription, onClose}: ChefSheetProps): ReactElement {
+export function DeclineSheet({subscription, sheet: {isOpen, close: onClose}}: ChefSheetProps): ReactElement {
     const decline = useCallable('declineSubscription');
     const [note, setNote] = useState('');
     const name = getFirstName(subscription.guestName);
     return (
         <ConfirmSheet
-            isOpen
+            isOpen={isOpen}
             title={`Decline ${name}’s request?`}
             message="We’ll let them know. They haven’t been charged."
             onClose={onClose}
@@ -50,15 +52,15 @@ export function DeclineSheet({subscription, onClose}: ChefSheetProps): ReactElem
     );
 }
 
-export function EndSubscriptionSheet({subscription, onClose}: ChefSheetProps): ReactElement {
+export function EndSubscriptionSheet({subscription, sheet: {isOpen, close: onClose}}: ChefSheetProps): ReactElement {
     const end = useCallable('endSubscription');
-    const refundableOrders = useQuery(createRefundableOrdersQuery(subscription.id));
+    const refundableOrders = useQuery(isOpen ? createRefundableOrdersQuery(subscription.id) : null);
     const [note, setNote] = useState('');
     const name = getFirstName(subscription.guestName);
     const refundCents = getRefundCents(refundableOrders.data ?? []);
     return (
         <ConfirmSheet
-            isOpen
+            isOpen={isOpen}
             title={`End ${name}’s subscription?`}
             message="It ends right away. Paid orders you haven’t cooked yet are refunded from your earnings."
             onClose={onClose}

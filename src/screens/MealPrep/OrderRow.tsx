@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {ListRow} from '../../components/ListRow';
+import {Row} from '../../components/Stack';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {formatSlot} from '../../entities/mealPrepCalendar';
@@ -33,18 +34,27 @@ interface OrderRowProps {
     order: MealPrepOrder;
     /** Defaults to the order's payment. */
     subtitle?: string;
-    /** Defaults to the order's status. */
+    /** Replaces the order's status tag. */
     trailing?: ReactNode;
 }
 
 export function OrderRow({order, subtitle = formatOrderPayment(order), trailing}: OrderRowProps): ReactElement {
+    const styles = useStyles();
     const weekday = toClubTime(order.deliveryDate).toFormat('EEE');
+    const details = trailing ? (
+        subtitle
+    ) : (
+        <Row wrap justify="space-between" style={styles.details}>
+            <Text variant="secondary">{subtitle}</Text>
+            <Tag {...getOrderTag(order)} />
+        </Row>
+    );
     return (
         <ListRow
             leading={<DateTile date={order.deliveryDate} isActive={isBillable(order)} />}
             title={`${weekday}, ${formatSlot(order.slot)}`}
-            subtitle={subtitle}
-            trailing={trailing || <Tag {...getOrderTag(order)} />}
+            subtitle={details}
+            trailing={trailing}
         />
     );
 }
@@ -62,4 +72,5 @@ const useStyles = createStylesHook(colors => ({
     },
     inactive: {borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: 'transparent'},
     day: {marginTop: -2},
+    details: {columnGap: 8, rowGap: 4},
 }));

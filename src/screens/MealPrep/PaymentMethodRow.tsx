@@ -2,17 +2,25 @@ import type {ReactElement} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {Spinner} from '../../components/Spinner';
 import {Text} from '../../components/Text';
-import {useIsOnline} from '../../hooks/useSession';
 import type {SavedCard} from '../../hooks/useSavedCard';
+import {useIsOnline} from '../../hooks/useSession';
+import {formatCard} from '../../utils/formatCard';
 
 function getCardTitle(card: SavedCard['card']): string {
     if (card === undefined) {
         return 'Payment method';
     }
-    return card ? `${card.brand} •••• ${card.last4}` : 'Add a card';
+    return card ? formatCard(card) : 'Add a card';
 }
 
-export function PaymentMethodRow({card, isPending, errorMessage, loadCard, changeCard}: SavedCard): ReactElement {
+export function PaymentMethodRow({
+    card,
+    isPending,
+    errorMessage,
+    loadCard,
+    changeCard,
+    purpose = 'For the weekly charge',
+}: SavedCard & {purpose?: string}): ReactElement {
     const isOnline = useIsOnline();
     const error = errorMessage && (
         <Text variant="secondary" color="error" role="alert">
@@ -24,7 +32,7 @@ export function PaymentMethodRow({card, isPending, errorMessage, loadCard, chang
         <ListRow
             icon="credit-card-outline"
             title={getCardTitle(card)}
-            subtitle={isOnline ? (error ?? 'For the weekly charge') : 'Available when you’re back online'}
+            subtitle={isOnline ? (error ?? purpose) : 'Available when you’re back online'}
             trailing={isPending ? <Spinner /> : undefined}
             onPress={isOnline ? onPress : undefined}
         />

@@ -18,6 +18,7 @@ import {useQuery} from '../../hooks/useQuery';
 import {useTopBarTitle} from '../../hooks/useTopBar';
 import {createPlanQuery} from '../../services/mealPrep/planQueries';
 import {formatDollarText} from '../../utils/formatMoney';
+import {summarizeErrors} from '../../utils/summarizeErrors';
 import {AvailabilityField, FoodFields, ScheduleFields, TermsFields} from './PlanFields';
 
 const STEPS = [
@@ -26,7 +27,13 @@ const STEPS = [
     {name: 'terms', title: 'Set your terms', fields: []},
 ] as const;
 
-const UPLOADING_REASON = 'Your photo is still uploading.';
+const FIELD_NAMES = {
+    title: 'title',
+    description: 'description',
+    deliveryDays: 'days',
+    slots: 'time slots',
+    weeklyPriceCents: 'price',
+};
 
 function createEmptyValues(planId: string): PlanFormValues {
     return {
@@ -110,12 +117,12 @@ function EditPlanForm({plan}: {plan: MealPrepPlan}): ReactElement {
         resolver: zodResolver(planFormSchema),
         defaultValues: {...plan, weeklyPriceCents: formatDollarText(plan.weeklyPriceCents)},
     });
-    const [firstError] = Object.values(formState.errors);
+    const errorSummary = summarizeErrors(formState.errors, FIELD_NAMES);
     const footer = (
         <SubmitButton
             label="Save changes"
-            action={{...action, errorMessage: firstError?.message ?? action.errorMessage}}
-            disabledReason={isUploading && UPLOADING_REASON}
+            action={{...action, errorMessage: errorSummary ?? action.errorMessage}}
+            disabledReason={isUploading && 'Uploading your photo…'}
             onPress={handleSubmit(savePlan)}
         />
     );

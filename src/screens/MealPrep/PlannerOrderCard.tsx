@@ -10,6 +10,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatSlot} from '../../entities/mealPrepCalendar';
 import {canFulfillOrder, isFulfilled, type MealPrepOrder} from '../../entities/mealPrepOrder';
+import {useDirections} from '../../hooks/useDirections';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useQuery} from '../../hooks/useQuery';
 import {createSubscriptionAddressQuery} from '../../services/mealPrep/subscriptionQueries';
@@ -19,7 +20,6 @@ import {formatAddress, joinDetails} from '../../utils/formatText';
 import {AllergyTag} from './AllergyTag';
 import {FulfillButton} from './FulfillButton';
 import {getOrderTag} from './labels';
-import {useDirections} from './useDirections';
 
 function AddressLine({subscriptionId}: {subscriptionId: string}): ReactElement {
     const openDirections = useDirections();
@@ -54,12 +54,12 @@ export function PlannerOrderCard({order, today}: {order: MealPrepOrder; today: s
     const {subscriptionId, guestName, planTitle, deliveryDate, slot, allergies} = order;
     const isOverdue = order.status === 'scheduled' && deliveryDate < today;
     const subtitle = (
-        <Text variant="secondary">
+        <>
             <Text variant="secondaryLabel" color="primary">
                 {joinDetails(isOverdue && formatShortDate(deliveryDate), formatSlot(slot))}
             </Text>
-            {` · ${planTitle}`}
-        </Text>
+            <Text variant="secondary">{planTitle}</Text>
+        </>
     );
     return (
         <Card gap={0} style={styles.card}>

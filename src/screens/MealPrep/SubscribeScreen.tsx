@@ -19,6 +19,7 @@ import {useCallable, useClientId} from '../../hooks/useAction';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
+import {useSavedCard} from '../../hooks/useSavedCard';
 import {useUser} from '../../hooks/useSession';
 import {createPlanQuery} from '../../services/mealPrep/planQueries';
 import {formatShortDate} from '../../utils/formatDate';
@@ -27,9 +28,8 @@ import {getFirstName} from '../../utils/formatText';
 import {DeliveryTimeFields} from './DeliveryTimeFields';
 import {VISIT_NOUNS} from './labels';
 import {PlanRow} from './PlanCard';
-import {SubscribeReview} from './SubscribeReview';
 import {SubscriberDetailsFields} from './SubscriberDetailsFields';
-import {useSavedCard} from '../../hooks/useSavedCard';
+import {SubscribeReview} from './SubscribeReview';
 
 const STEPS = [
     {name: 'time', title: 'Pick your day', fields: ['deliveryDay', 'slot']},
@@ -81,7 +81,14 @@ function SubscribeForm({plan}: {plan: MealPrepPlan}): ReactElement {
             return <Button label="Continue" onPress={showNextStep} />;
         }
         if (savedCard.card === null) {
-            return <SubmitButton icon="lock-outline" label="Add a card to continue" onPress={savedCard.changeCard} />;
+            return (
+                <SubmitButton
+                    icon="lock-outline"
+                    label="Add a card to continue"
+                    action={savedCard}
+                    onPress={savedCard.changeCard}
+                />
+            );
         }
         return (
             <SubmitButton

@@ -5,6 +5,7 @@ import {ListRow} from '../../components/ListRow';
 import {formatAllergies} from '../../entities/allergies';
 import {formatDeliveryTime, getFirstDeliveryDate} from '../../entities/mealPrepCalendar';
 import {isOpenSubscription, isRunning, type Subscription} from '../../entities/subscription';
+import {useDirections} from '../../hooks/useDirections';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
 import {createSubscriptionAddressQuery} from '../../services/mealPrep/subscriptionQueries';
@@ -12,7 +13,6 @@ import {formatShortDate} from '../../utils/formatDate';
 import {formatPrice} from '../../utils/formatMoney';
 import {formatArea} from '../../utils/formatText';
 import {formatNotice} from './labels';
-import {useDirections} from './useDirections';
 
 function AddressRow({subscription}: {subscription: Subscription}): ReactElement {
     const openDirections = useDirections();

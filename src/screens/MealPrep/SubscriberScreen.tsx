@@ -71,7 +71,7 @@ function PendingActions({subscription}: {subscription: Subscription}): ReactElem
         <>
             <SubmitButton label="Accept subscriber" action={accept} onPress={acceptRequest} />
             <Button isCompact variant="destructiveText" label="Decline" onPress={declineSheet.open} />
-            {declineSheet.isOpen && <DeclineSheet subscription={subscription} onClose={declineSheet.close} />}
+            <DeclineSheet subscription={subscription} sheet={declineSheet} />
         </>
     );
 }
@@ -129,7 +129,7 @@ function SubscriberDetail({subscription}: {subscription: Subscription}): ReactEl
                     )}
                 </DividedList>
             )}
-            {endSheet.isOpen && <EndSubscriptionSheet subscription={subscription} onClose={endSheet.close} />}
+            <EndSubscriptionSheet subscription={subscription} sheet={endSheet} />
         </Screen>
     );
 }

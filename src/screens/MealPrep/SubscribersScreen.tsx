@@ -3,12 +3,14 @@ import {StyleSheet} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {EmptyState, type EmptyStateProps} from '../../components/EmptyState';
+import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {QueryList} from '../../components/QueryList';
 import {Screen} from '../../components/Screen';
 import {Column, Row} from '../../components/Stack';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
+import {ThreadUnreadBadge} from '../../components/UnreadBadge';
 import {formatAllergies} from '../../entities/allergies';
 import {formatDeliveryTime} from '../../entities/mealPrepCalendar';
 import {
@@ -45,8 +47,10 @@ function SubscriberRow({subscription}: {subscription: Subscription}): ReactEleme
     const hasAllergyTag = isOpenSubscription(subscription) && formatAllergies(allergies) !== '';
     const subtitle = (
         <Column>
-            <Text variant="secondary">{joinDetails(formatDeliveryTime(subscription), city)}</Text>
-            <Text variant="secondary">{planTitle}</Text>
+            <Text variant="secondaryLabel" color="primary">
+                {formatDeliveryTime(subscription)}
+            </Text>
+            <Text variant="secondary">{joinDetails(planTitle, city)}</Text>
             {(hasStatusTag || hasAllergyTag || changeRequest) && (
                 <Row gap={6} wrap style={styles.tags}>
                     {hasStatusTag && <Tag {...getStatusTag(subscription)} />}
@@ -61,6 +65,12 @@ function SubscriberRow({subscription}: {subscription: Subscription}): ReactEleme
             leading={<Avatar name={guestName} photoId={guestPhotoId} size={48} />}
             title={guestName}
             subtitle={subtitle}
+            trailing={
+                <Row gap={4}>
+                    <ThreadUnreadBadge kind="subscription" id={id} />
+                    <Icon name="chevron-right" color="onSurfaceVariant" />
+                </Row>
+            }
             onPress={() => navigation.open('MealPrep/Subscriber', {subscriptionId: id})}
         />
     );

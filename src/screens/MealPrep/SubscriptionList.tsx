@@ -9,6 +9,7 @@ import {QueryList} from '../../components/QueryList';
 import {Column, Row} from '../../components/Stack';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
+import {ThreadUnreadBadge} from '../../components/UnreadBadge';
 import {formatDeliveryTime} from '../../entities/mealPrepCalendar';
 import {isOpenSubscription, type Subscription} from '../../entities/subscription';
 import {useNavigation} from '../../hooks/useNavigation';
@@ -33,7 +34,12 @@ function CurrentSubscriptionCard({subscription, onPress}: ItemProps): ReactEleme
                 <Text variant="overline" color="primary">
                     {formatDeliveryTime(subscription)}
                 </Text>
-                <Text variant="heading">{planTitle}</Text>
+                <Row gap={8}>
+                    <Column fill>
+                        <Text variant="heading">{planTitle}</Text>
+                    </Column>
+                    <ThreadUnreadBadge kind="subscription" id={subscription.id} />
+                </Row>
                 <Text variant="secondary">{joinDetails(chefName, endsOn && `Ends ${formatMonthDay(endsOn)}`)}</Text>
                 <Row gap={8} wrap justify="space-between" style={styles.statusRow}>
                     <Tag {...getStatusTag(subscription)} />

@@ -1,26 +1,26 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {SubmitButton} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {DividedList} from '../../components/Card';
-import {CoverThumbnail} from '../../components/CoverImage';
+import {CoverBanner} from '../../components/CoverBanner';
 import {GoneState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {QueryScreen} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
+import {CardsSkeleton} from '../../components/Skeleton';
 import {Column, Row} from '../../components/Stack';
-import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {ThreadPreviewCard} from '../../components/ThreadPreviewCard';
 import {PLAN_MODE_LABELS} from '../../entities/mealPrepPlan';
 import {isOpenSubscription, isRunning, type Subscription} from '../../entities/subscription';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useQuery} from '../../hooks/useQuery';
+import {useSavedCard} from '../../hooks/useSavedCard';
 import {createUnpaidOrdersQuery} from '../../services/mealPrep/orderQueries';
 import {createSubscriptionQuery} from '../../services/mealPrep/subscriptionQueries';
 import {formatShortDate} from '../../utils/formatDate';
-import {formatPrice} from '../../utils/formatMoney';
-import {joinDetails} from '../../utils/formatText';
 import {CancelSheet} from './CancelSheet';
 import {ChangeTimeSheet} from './ChangeTimeSheet';
 import {ComingWeeks} from './ComingWeeks';
@@ -30,9 +30,9 @@ import {formatNotice, getStatusTag} from './labels';
 import {NextOrderCard} from './NextOrderCard';
 import {PauseSheet, ResumeSheet} from './PauseSheet';
 import {PayNowButton} from './PayNowButton';
+import {WeeklyPrice} from './PlanCard';
 import {ChangeRequestNotice, StatusNotice} from './SubscriptionNotices';
 import {SubscriptionSettings} from './SubscriptionSettings';
-import {useSavedCard} from '../../hooks/useSavedCard';
 import {useUpcomingOrders} from './useUpcomingOrders';
 import {WithdrawSheet} from './WithdrawSheet';
 
@@ -48,19 +48,21 @@ type SheetName = keyof typeof SHEETS;
 function SubscriptionHeader({subscription}: {subscription: Subscription}): ReactElement {
     const {cover, planTitle, chefName, weeklyPriceCents, mode} = subscription;
     return (
-        <Row gap={14}>
-            <CoverThumbnail cover={cover} size={76} />
-            <Column fill gap={4}>
+        <Column gap={12}>
+            <CoverBanner cover={cover} tag={getStatusTag(subscription)} />
+            <Column gap={2}>
+                <Text variant="overline" color="primary">
+                    {mode === 'home' ? PLAN_MODE_LABELS.home : 'Weekly delivery'}
+                </Text>
                 <Text variant="heading" role="heading">
                     {planTitle}
                 </Text>
-                <Text variant="secondary">{joinDetails(chefName, `${formatPrice(weeklyPriceCents)} a week`)}</Text>
-                <Row gap={6} wrap>
-                    <Tag {...getStatusTag(subscription)} />
-                    <Tag label={mode === 'home' ? PLAN_MODE_LABELS.home : 'Weekly delivery'} tone="neutral" />
+                <Row wrap justify="space-between" style={styles.details}>
+                    <Text variant="secondary">{chefName}</Text>
+                    <WeeklyPrice cents={weeklyPriceCents} />
                 </Row>
             </Column>
-        </Row>
+        </Column>
     );
 }
 
@@ -125,7 +127,6 @@ function SubscriptionDetail({subscription}: {subscription: Subscription}): React
     return (
         <Screen footer={renderFooter()}>
             <Column gap={16}>
-                <SubscriptionHeader subscription={subscription} />
                 {unpaidOrder && (
                     <Notice
                         tone="error"
@@ -133,6 +134,7 @@ function SubscriptionDetail({subscription}: {subscription: Subscription}): React
                         message="Pay it now with another card. We’ll save that card for the coming weeks."
                     />
                 )}
+                <SubscriptionHeader subscription={subscription} />
                 <StatusNotice subscription={subscription} orders={orders.data} />
                 <ChangeRequestNotice subscription={subscription} />
                 {nextOrder && <NextOrderCard order={nextOrder} />}
@@ -163,8 +165,11 @@ export function SubscriptionScreen({subscriptionId}: {subscriptionId: string}): 
     return (
         <QueryScreen
             query={useQuery(createSubscriptionQuery(subscriptionId))}
+            skeleton={<CardsSkeleton cardCount={1} />}
             gone={<GoneState title="This subscription is no longer available." />}>
             {subscription => <SubscriptionDetail subscription={subscription} />}
         </QueryScreen>
     );
 }
+
+const styles = StyleSheet.create({details: {columnGap: 12}});

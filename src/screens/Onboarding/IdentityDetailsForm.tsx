@@ -5,6 +5,7 @@ import type {z} from 'zod';
 import {SubmitButton} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {SingleSelectChips, toOptions} from '../../components/Chip';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Field} from '../../components/form/Field';
 import {FormTextField} from '../../components/form/TextField';
 import {Column} from '../../components/Stack';
@@ -16,7 +17,9 @@ import {
     type IdentityDetails,
 } from '../../entities/verification';
 import {useCallable} from '../../hooks/useAction';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useUser} from '../../hooks/useSession';
+import {useBackInterceptor} from '../../hooks/useTopBar';
 import {StepScreen, type StepPosition} from './StepScreen';
 
 const formSchema = identityDetailsSchema.extend({birthDate: birthDateTextSchema});
@@ -30,11 +33,15 @@ interface IdentityDetailsFormProps {
 export function IdentityDetailsForm({position, onUsePhoto, onSubmitted}: IdentityDetailsFormProps): ReactElement {
     const {state} = useUser();
     const send = useCallable('submitIdentity');
-    const {control, handleSubmit} = useForm<z.input<typeof formSchema>, unknown, IdentityDetails>({
+    const {control, formState, handleSubmit} = useForm<z.input<typeof formSchema>, unknown, IdentityDetails>({
         resolver: zodResolver(formSchema),
         defaultValues: {idType: 'driversLicense', idNumber: '', issuer: state ? STATE_NAMES[state] : '', birthDate: ''},
     });
     const {field: idType} = useController({control, name: 'idType'});
+
+    const discardSheet = useDisclosure();
+    const returnToPhoto = formState.isDirty ? discardSheet.open : onUsePhoto;
+    useBackInterceptor(returnToPhoto);
 
     const submit = handleSubmit(async details => {
         if (await send.run({...details, kind: 'details'})) {
@@ -77,8 +84,18 @@ export function IdentityDetailsForm({position, onUsePhoto, onSubmitted}: Identit
                     keyboardType="numbers-and-punctuation"
                     textContentType="birthdate"
                 />
-                <Button label="Use a photo instead" variant="text" onPress={onUsePhoto} />
+                <Button label="Use a photo instead" variant="text" onPress={returnToPhoto} />
             </Column>
+            <ConfirmSheet
+                title="Discard these details?"
+                message="They haven’t been sent."
+                isOpen={discardSheet.isOpen}
+                onClose={discardSheet.close}
+                isDestructive
+                confirmLabel="Discard"
+                cancelLabel="Keep editing"
+                onConfirm={onUsePhoto}
+            />
         </StepScreen>
     );
 }

@@ -5,6 +5,7 @@ import {Notice} from '../../components/Notice';
 import {Column} from '../../components/Stack';
 import {useAction} from '../../hooks/useAction';
 import {useImagePicker} from '../../hooks/useImagePicker';
+import {useBackInterceptor} from '../../hooks/useTopBar';
 import type {ImageSource, PickedImage} from '../../platform/ImagePickerService';
 import {submitIdentityPhoto} from '../../services/membership';
 import {BulletList, type Bullet} from './BulletList';
@@ -36,6 +37,7 @@ export function IdentityStep({
     const send = useAction(submitIdentityPhoto);
     const [image, setImage] = useState<PickedImage | null>(null);
     const [isTypingDetails, setIsTypingDetails] = useState(false);
+    useBackInterceptor(image && (() => setImage(null)));
 
     async function choosePhoto(source: ImageSource): Promise<void> {
         const picked = await pickImage(source);

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Button} from '../../components/Button';
+import {Button, type ButtonProps} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {QueryView} from '../../components/QueryView';
+import {QueryScreen} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {Column} from '../../components/Stack';
-import {getMembershipStatus} from '../../entities/membership';
+import {getMembershipStatus, type MembershipStatus} from '../../entities/membership';
 import type {Verification} from '../../entities/verification';
 import {useCertificationSummaries} from '../../hooks/useCertificationSummaries';
 import {useContactSupport} from '../../hooks/useContactSupport';
@@ -17,44 +17,45 @@ import {getChecklistItems} from './checklistItems';
 import {ContinueAsGuestButton} from './ContinueAsGuestButton';
 import {StatusHero} from './StatusHero';
 
-function ApplicationProgress({verification}: {verification: Verification}): ReactElement {
+function ApplicationProgress({verification, header}: {verification: Verification; header: ReactNode}): ReactElement {
     const user = useUser();
     const navigation = useNavigation();
     const contactSupport = useContactSupport();
     const {data: summaries = null} = useCertificationSummaries();
     const status = getMembershipStatus(user, verification);
     const isChefApplicant = user.joinedAsChef && status !== 'active';
+
+    const certificatesAction = {label: 'Manage certificates', onPress: () => navigation.open('Profile/Certificates')};
+    const requiredActions: Partial<Record<MembershipStatus, ButtonProps>> = {
+        idRejected: {
+            label: 'Retake your ID',
+            icon: 'camera-outline',
+            onPress: () => navigation.open('Onboarding/RetakeId'),
+        },
+        awaitingCertification: certificatesAction,
+    };
+    const requiredAction = requiredActions[status];
+
     return (
-        <>
+        <Screen header={header} footer={requiredAction && <Button {...requiredAction} />}>
             <StatusHero status={status} />
             {status === 'idRejected' && (
-                <Column gap={12}>
-                    <Notice tone="error" title="What went wrong" message={verification.idRejectionReason} />
-                    <Button
-                        label="Retake your ID"
-                        icon="camera-outline"
-                        onPress={() => navigation.open('Onboarding/RetakeId')}
-                    />
-                </Column>
+                <Notice tone="error" title="What went wrong" message={verification.idRejectionReason} />
             )}
             <Checklist items={getChecklistItems(verification, isChefApplicant ? summaries : null)} />
             <Column gap={8}>
-                {isChefApplicant && (
-                    <Button
-                        label="Manage certificates"
-                        variant={status === 'awaitingCertification' ? 'primary' : 'secondary'}
-                        onPress={() => navigation.open('Profile/Certificates')}
-                    />
+                {isChefApplicant && status !== 'awaitingCertification' && (
+                    <Button {...certificatesAction} variant="secondary" />
                 )}
                 <Button
                     label="Browse dinners"
-                    variant={status === 'pending' || status === 'active' ? 'primary' : 'secondary'}
+                    variant={requiredAction ? 'secondary' : 'primary'}
                     onPress={() => navigation.selectTab('discover')}
                 />
                 {status === 'awaitingCertification' && <ContinueAsGuestButton />}
                 <Button label="Questions? Email the club" variant="text" onPress={contactSupport} />
             </Column>
-        </>
+        </Screen>
     );
 }
 
@@ -63,10 +64,8 @@ export function MembershipScreen({header}: {header?: ReactNode}): ReactElement {
     const user = useUser();
     const query = useQuery(createVerificationQuery(user.id));
     return (
-        <Screen header={header}>
-            <QueryView query={query} gone={<StatusHero status={getMembershipStatus(user, null)} />}>
-                {verification => <ApplicationProgress verification={verification} />}
-            </QueryView>
-        </Screen>
+        <QueryScreen header={header} query={query} gone={<StatusHero status={getMembershipStatus(user, null)} />}>
+            {verification => <ApplicationProgress verification={verification} header={header} />}
+        </QueryScreen>
     );
 }

@@ -141,6 +141,14 @@ export function ChefPlanOffer({plan, isAtScanLimit}: {plan: ChefPlan; isAtScanLi
                         Renews until you cancel in your store account.
                     </Text>
                 )}
+                {offer && (
+                    <Button
+                        variant="text"
+                        isCompact
+                        label="Terms and privacy"
+                        onPress={() => navigation.open('Onboarding/Agreement', {kind: 'membershipTerms'})}
+                    />
+                )}
                 {isAtScanLimit && (
                     <Button
                         variant="text"

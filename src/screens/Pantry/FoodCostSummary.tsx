@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Row} from '../../components/Stack';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
@@ -10,7 +11,6 @@ import {calculateFoodCost} from '../../entities/shoppingList';
 import {usePantry} from '../../hooks/usePantry';
 import {formatCents, formatPrice} from '../../utils/formatMoney';
 import {formatCount, formatList} from '../../utils/formatText';
-import {ProgressBar} from './ProgressBar';
 
 interface FoodCostSummaryProps {
     menu: MenuContent;

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController, useForm, type Control} from 'react-hook-form';
 import {z} from 'zod';
 import {SubmitButton} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
@@ -8,8 +8,8 @@ import {SingleSelectChips} from '../../components/Chip';
 import {Field} from '../../components/form/Field';
 import {FormTextField} from '../../components/form/TextField';
 import {Notice} from '../../components/Notice';
-import {Column} from '../../components/Stack';
 import {Sheet} from '../../components/Sheet';
+import {Column} from '../../components/Stack';
 import {convertAmount} from '../../entities/convertAmount';
 import type {Ingredient} from '../../entities/ingredient';
 import {quantityTextSchema} from '../../entities/quantity';
@@ -37,20 +37,16 @@ interface IngredientLineSheetProps {
     onClose(): void;
 }
 
-function AmountStep({
-    ingredient,
-    line,
-    amountHint,
-    onSave,
-}: Pick<IngredientLineSheetProps, 'line' | 'amountHint' | 'onSave'> & {ingredient: Ingredient}): ReactElement {
-    const {control, handleSubmit} = useForm({
-        resolver: zodResolver(amountFormSchema),
-        defaultValues: {qty: line ? formatQuantity(line) : '', unit: line?.unit ?? ingredient.unit},
-    });
+interface AmountFieldsProps {
+    control: Control<z.input<typeof amountFormSchema>, unknown, z.output<typeof amountFormSchema>>;
+    ingredient: Ingredient;
+    amountHint: string;
+}
+
+function AmountFields({control, ingredient, amountHint}: AmountFieldsProps): ReactElement {
     const {field: unit} = useController({control, name: 'unit'});
     const [isOtherUnit, setIsOtherUnit] = useState(!RECIPE_UNITS.some(known => known === unit.value));
     const isConvertible = convertAmount({qty: 1, unit: unit.value.trim().toLowerCase()}, ingredient.unit) !== null;
-    const saveLine = handleSubmit(amount => onSave({ingredientId: ingredient.id, ...amount}));
 
     function selectUnit(selected: string): void {
         setIsOtherUnit(selected === OTHER_UNIT);
@@ -89,45 +85,65 @@ function AmountStep({
                     message={`You buy this at ${formatUnitCost(ingredient)}, so this amount goes on the shopping list without a cost.`}
                 />
             )}
-            <Button label={line ? 'Save amount' : 'Add to dish'} onPress={saveLine} />
         </Column>
     );
 }
 
-function CreateStep(props: {
-    pantry: Ingredient[];
-    initialName: string;
-    onSaved(created: Ingredient): void;
-}): ReactElement {
-    const {form, saveAction, submit} = useIngredientForm({...props, ingredient: null});
-    return (
-        <Column gap={16}>
-            <IngredientFields form={form} />
-            <SubmitButton label="Add to pantry" action={saveAction} onPress={submit} />
-        </Column>
-    );
-}
+/**
+ * Picks or creates an ingredient, then asks for its amount. Every step renders the same `Sheet` instance, because iOS
+ * cannot replace one modal with another in a single frame.
+ */
+export function IngredientLineSheet({
+    pantry,
+    line,
+    amountHint,
+    onSave,
+    onClose,
+}: IngredientLineSheetProps): ReactElement {
+    const [ingredient, setIngredient] = useState(pantry.find(({id}) => id === line?.ingredientId));
+    const [isCreating, setIsCreating] = useState(false);
+    const amountForm = useForm({
+        resolver: zodResolver(amountFormSchema),
+        defaultValues: {qty: line ? formatQuantity(line) : '', unit: line?.unit ?? OTHER_UNIT},
+    });
+    const creation = useIngredientForm({pantry, ingredient: null, onSaved: selectIngredient});
 
-/** Picks or creates an ingredient, then asks for its amount. The steps share one sheet, which iOS cannot swap. */
-export function IngredientLineSheet({pantry, onClose, ...amountProps}: IngredientLineSheetProps): ReactElement {
-    const [ingredient, setIngredient] = useState(pantry.find(({id}) => id === amountProps.line?.ingredientId));
-    const [newName, setNewName] = useState<string | null>(null);
+    function selectIngredient(selected: Ingredient): void {
+        amountForm.setValue('unit', selected.unit);
+        setIngredient(selected);
+    }
 
-    function renderStep(): ReactElement {
-        if (ingredient) {
-            return <AmountStep {...amountProps} ingredient={ingredient} />;
-        }
-        if (newName !== null) {
-            return <CreateStep pantry={pantry} initialName={newName} onSaved={setIngredient} />;
-        }
-        return <IngredientSearch pantry={pantry} onSelect={setIngredient} onCreate={setNewName} />;
+    function startCreation(name: string): void {
+        creation.form.setValue('name', name);
+        setIsCreating(true);
+    }
+
+    if (ingredient) {
+        const saveLine = amountForm.handleSubmit(amount => onSave({ingredientId: ingredient.id, ...amount}));
+        return (
+            <Sheet
+                isOpen
+                title={ingredient.name}
+                onClose={onClose}
+                footer={<Button label={line ? 'Save amount' : 'Add to dish'} onPress={saveLine} />}>
+                <AmountFields control={amountForm.control} ingredient={ingredient} amountHint={amountHint} />
+            </Sheet>
+        );
+    }
+    if (isCreating) {
+        return (
+            <Sheet
+                isOpen
+                title="New ingredient"
+                onClose={() => setIsCreating(false)}
+                footer={<SubmitButton label="Add to pantry" action={creation.saveAction} onPress={creation.submit} />}>
+                <IngredientFields form={creation.form} />
+            </Sheet>
+        );
     }
     return (
-        <Sheet
-            isOpen
-            title={ingredient?.name ?? (newName === null ? 'Add ingredient' : 'New ingredient')}
-            onClose={onClose}>
-            {renderStep()}
+        <Sheet isOpen title="Add ingredient" onClose={onClose}>
+            <IngredientSearch pantry={pantry} onSelect={selectIngredient} onCreate={startCreation} />
         </Sheet>
     );
 }

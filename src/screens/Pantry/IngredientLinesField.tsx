@@ -1,20 +1,19 @@
 import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {DividedList} from '../../components/Card';
-import {Field} from '../../components/form/Field';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {Section} from '../../components/Section';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {Column, Row} from '../../components/Stack';
-import {Text} from '../../components/Text';
 import {indexById} from '../../entities/ingredient';
 import {MAX_LINES_PER_DISH, type IngredientLine} from '../../entities/recipe';
 import {calculateCostCents} from '../../entities/shoppingList';
 import {usePantry} from '../../hooks/usePantry';
 import {formatAmount} from '../../utils/formatAmount';
 import {formatCents} from '../../utils/formatMoney';
-import {formatCount} from '../../utils/formatText';
+import {formatCount, joinDetails} from '../../utils/formatText';
 import {IngredientLineSheet} from './IngredientLineSheet';
 
 interface IngredientLinesFieldProps {
@@ -33,7 +32,7 @@ export function IngredientLinesField({value, onChange, baseServings}: Ingredient
 
     if (!pantry) {
         return (
-            <Field label="Ingredients">
+            <Section title="Ingredients">
                 {error ? (
                     <Notice
                         tone="warning"
@@ -43,7 +42,7 @@ export function IngredientLinesField({value, onChange, baseServings}: Ingredient
                 ) : (
                     <RowsSkeleton rowCount={1} />
                 )}
-            </Field>
+            </Section>
         );
     }
 
@@ -59,7 +58,7 @@ export function IngredientLinesField({value, onChange, baseServings}: Ingredient
     }
 
     return (
-        <Field label="Ingredients" hint={`${amountHint} Only you see ingredients and costs.`}>
+        <Section title="Ingredients" description={`${amountHint} Only you see ingredients and costs.`}>
             {rows.length > 0 && (
                 <DividedList isCard>
                     {rows.map(({line, index, ingredient, costCents}) => (
@@ -67,12 +66,10 @@ export function IngredientLinesField({value, onChange, baseServings}: Ingredient
                             <Column fill>
                                 <ListRow
                                     title={ingredient.name}
-                                    subtitle={formatAmount(line)}
-                                    trailing={
-                                        <Text variant="secondary">
-                                            {costCents === null ? 'No cost' : formatCents(costCents)}
-                                        </Text>
-                                    }
+                                    subtitle={joinDetails(
+                                        formatAmount(line),
+                                        costCents === null ? 'No cost' : formatCents(costCents),
+                                    )}
                                     onPress={() => setEditedIndex(index)}
                                 />
                             </Column>
@@ -105,6 +102,6 @@ export function IngredientLinesField({value, onChange, baseServings}: Ingredient
                     onClose={() => setEditedIndex(null)}
                 />
             )}
-        </Field>
+        </Section>
     );
 }

@@ -1,11 +1,11 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {CheckMark} from '../../components/CheckMark';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {Ingredient} from '../../entities/ingredient';
 import {formatUnitCost} from '../../utils/formatAmount';
-import {CheckMark} from './CheckMark';
 
 interface IngredientRowProps {
     ingredient: Ingredient;

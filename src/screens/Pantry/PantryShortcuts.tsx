@@ -60,7 +60,7 @@ export function PantryShortcuts(): ReactElement {
                 <ShortcutTile
                     icon="cart-outline"
                     title="Shopping lists"
-                    subtitle="What to buy for each dinner"
+                    subtitle="One for each dinner"
                     onPress={() => navigation.open('Pantry/ShoppingLists')}
                 />
             </Row>

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {CheckMark} from '../../components/CheckMark';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
@@ -9,7 +10,6 @@ import {TOUCH_TARGET} from '../../styles/tokens';
 import {formatAmount, formatUnit} from '../../utils/formatAmount';
 import {formatCents} from '../../utils/formatMoney';
 import {joinDetails} from '../../utils/formatText';
-import {CheckMark} from './CheckMark';
 import {CostChangeLine} from './CostChangeLine';
 
 interface ReceiptLineRowProps {

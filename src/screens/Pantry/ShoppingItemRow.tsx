@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {CheckMark} from '../../components/CheckMark';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -7,7 +8,6 @@ import type {ShoppingItem} from '../../entities/shoppingList';
 import {formatAmounts, formatUnit} from '../../utils/formatAmount';
 import {formatItemCost} from '../../utils/formatShoppingList';
 import {joinDetails} from '../../utils/formatText';
-import {CheckMark} from './CheckMark';
 
 interface ShoppingItemRowProps {
     item: ShoppingItem;

@@ -122,7 +122,7 @@ export function ShoppingListView({
                         onChange={order => updateProgress(() => ({order}))}
                     />
                 )}
-                {plan && !hasPlan && (
+                {plan && !hasPlan && items.length > 0 && (
                     <ListRow
                         isCompact
                         icon="creation-outline"

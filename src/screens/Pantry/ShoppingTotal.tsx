@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import type {ShoppingList} from '../../entities/shoppingList';
 import {formatCents} from '../../utils/formatMoney';
-import {ProgressBar} from './ProgressBar';
 
 export function ShoppingTotal({list, checkedCount}: {list: ShoppingList; checkedCount: number}): ReactElement {
     const itemCount = list.items.length;

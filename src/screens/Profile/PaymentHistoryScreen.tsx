@@ -11,13 +11,14 @@ import {Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import type {Payment, PaymentPurpose} from '../../entities/payment';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import {useNavigation} from '../../hooks/useNavigation';
 import {useQuery} from '../../hooks/useQuery';
 import {createPaymentHistoryQuery} from '../../services/profile';
+import {formatCard} from '../../utils/formatCard';
 import {formatDateWithYear, formatTime} from '../../utils/formatDate';
 import {formatCents} from '../../utils/formatMoney';
-import {joinDetails} from '../../utils/formatText';
-import {formatCard, SavedCardRow} from './SavedCardRow';
+import {SavedCardPanel} from './SavedCardPanel';
 
 const PURPOSES: Record<PaymentPurpose, {label: string; icon: IconName}> = {
     ticket: {label: 'Ticket', icon: 'ticket-outline'},
@@ -42,7 +43,8 @@ function getStatusLabel({kind, status}: Payment): string {
 function PaymentRow({payment, onPress}: {payment: Payment; onPress(): void}): ReactElement {
     const isRefund = payment.kind === 'refund';
     const isFailed = payment.status === 'failed';
-    const {label, icon} = PURPOSES[payment.purpose];
+    const isCompact = useIsCompact();
+    const icon = isRefund ? 'cash-refund' : PURPOSES[payment.purpose].icon;
     const amount = (
         <Column align="flex-end" gap={1}>
             <Text variant="label" color={isRefund ? 'primary' : 'onSurface'} style={isFailed && styles.failedAmount}>
@@ -55,10 +57,10 @@ function PaymentRow({payment, onPress}: {payment: Payment; onPress(): void}): Re
     );
     return (
         <ListRow
-            icon={isRefund ? 'cash-refund' : icon}
+            icon={isCompact ? undefined : icon}
             tone={isRefund ? 'positive' : 'neutral'}
             title={payment.description}
-            subtitle={joinDetails(isRefund ? 'Refund' : label, formatDateWithYear(payment.createdAt))}
+            subtitle={formatDateWithYear(payment.createdAt)}
             trailing={amount}
             onPress={onPress}
         />
@@ -71,7 +73,8 @@ function ReceiptSheet({payment, onClose}: {payment: Payment; onClose(): void}): 
         <Sheet title={payment.description} isOpen onClose={onClose}>
             <Column gap={12}>
                 <ValueRow label="For" value={PURPOSES[purpose].label} />
-                <ValueRow label="Date" value={`${formatDateWithYear(createdAt)}, ${formatTime(createdAt)}`} />
+                <ValueRow label="Date" value={formatDateWithYear(createdAt)} />
+                <ValueRow label="Time" value={formatTime(createdAt)} />
                 {card && <ValueRow label="Card" value={formatCard(card)} />}
                 <ValueRow label="Status" value={getStatusLabel(payment)} />
                 <Divider />
@@ -96,7 +99,7 @@ export function PaymentHistoryScreen(): ReactElement {
                 renderItem={payment => <PaymentRow payment={payment} onPress={() => setSelectedId(payment.id)} />}
                 header={
                     <Column gap={24}>
-                        <SavedCardRow />
+                        <SavedCardPanel />
                         {Boolean(payments?.length) && (
                             <Text variant="heading" role="heading">
                                 History

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 import {SubmitButton} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
@@ -80,7 +81,7 @@ export function UploadCertificateScreen({type}: {type: CertificationType}): Reac
                         icon="camera-outline"
                         variant="secondary"
                         isCompact
-                        style={GROW}
+                        style={styles.photoButton}
                         onPress={() => choosePhoto('camera')}
                     />
                     <Button
@@ -88,7 +89,7 @@ export function UploadCertificateScreen({type}: {type: CertificationType}): Reac
                         icon="image-outline"
                         variant="secondary"
                         isCompact
-                        style={GROW}
+                        style={styles.photoButton}
                         onPress={() => choosePhoto('library')}
                     />
                 </Row>
@@ -115,4 +116,4 @@ export function UploadCertificateScreen({type}: {type: CertificationType}): Reac
     );
 }
 
-const GROW = {flexGrow: 1};
+const styles = StyleSheet.create({photoButton: {flexGrow: 1}});

@@ -3,12 +3,11 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CertificationsNotice} from '../../components/CertificationsNotice';
-import {CoverImage} from '../../components/CoverImage';
+import {CoverBanner} from '../../components/CoverBanner';
 import {EmptyState} from '../../components/EmptyState';
 import {EventRow} from '../../components/EventRow';
 import {QueryList} from '../../components/QueryList';
 import {Column, Row} from '../../components/Stack';
-import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {getDinnerRevenueCents, isChefDraft} from '../../entities/dinner';
 import type {DinnerEvent} from '../../entities/event';
@@ -59,11 +58,7 @@ function DinnerItem({event, isCard}: {event: DinnerEvent; isCard: boolean}): Rea
     }
     return (
         <Card gap={0} onPress={openRoster} style={styles.card}>
-            <CoverImage cover={event.cover} style={styles.cover}>
-                <Row style={styles.coverTag}>
-                    <Tag {...tag} />
-                </Row>
-            </CoverImage>
+            <CoverBanner cover={event.cover} tag={tag} style={styles.cover} />
             <Column gap={12} style={styles.cardBody}>
                 <Column gap={2}>
                     <Text variant="overline" color="primary">
@@ -138,7 +133,6 @@ const styles = StyleSheet.create({
     header: {paddingTop: 4},
     sectionTitle: {marginTop: 24},
     card: {marginTop: 12, padding: 0, overflow: 'hidden'},
-    cover: {aspectRatio: 2.4},
-    coverTag: {padding: 12},
+    cover: {borderRadius: 0},
     cardBody: {padding: 16},
 });

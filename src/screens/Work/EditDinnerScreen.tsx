@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
+import {SubmitButton} from '../../components/BottomBar';
 import {DiscardGuard} from '../../components/DiscardGuard';
 import {Notice} from '../../components/Notice';
 import {QueryScreen} from '../../components/QueryView';
@@ -15,10 +16,19 @@ import {useNavigation} from '../../hooks/useNavigation';
 import {useNow} from '../../hooks/useNow';
 import {useQuery} from '../../hooks/useQuery';
 import {createDinnerVenueQuery} from '../../services/dinners';
+import {summarizeErrors} from '../../utils/summarizeErrors';
 import {ListingFields, ScheduleFields, SeatFields, VenueFields} from './dinner/DinnerFields';
 import {createDinnerFormSchema, toDinnerFormValues} from './dinner/dinnerForm';
 import {OwnDinnerScreen} from './OwnDinnerScreen';
-import {SubmitButtonPair} from './SubmitButtonPair';
+
+const FIELD_NAMES = {
+    title: 'title',
+    description: 'description',
+    start: 'date',
+    address: 'address',
+    capacity: 'seats',
+    priceText: 'price',
+};
 
 function EditDinnerForm({event, address}: {event: DinnerEvent; address: Address}): ReactElement {
     const navigation = useNavigation();
@@ -43,11 +53,11 @@ function EditDinnerForm({event, address}: {event: DinnerEvent; address: Address}
     }
 
     const footer = (
-        <SubmitButtonPair
-            primary={{label: 'Save changes', isLoading: save.isPending, onPress: form.handleSubmit(submitDetails)}}
-            secondary={null}
-            errorMessage={Object.keys(errors).length > 0 ? 'Check the fields marked in red.' : save.errorMessage}
+        <SubmitButton
+            label="Save changes"
+            action={{...save, errorMessage: summarizeErrors(errors, FIELD_NAMES) ?? save.errorMessage}}
             disabledReason={isUploading && 'Uploading your photo…'}
+            onPress={form.handleSubmit(submitDetails)}
         />
     );
     return (

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {SubmitButton} from '../../components/BottomBar';
 import {Notice} from '../../components/Notice';
 import type {DinnerEvent} from '../../entities/event';
 import {createBlankMenuDraft, menuDraftSchema} from '../../entities/menuDraft';
@@ -12,7 +13,6 @@ import {MenuEditor} from './menu/MenuEditor';
 import {RecipeLoader} from './menu/RecipeLoader';
 import {useMenuValidation} from './menu/useMenuValidation';
 import {OwnDinnerScreen} from './OwnDinnerScreen';
-import {SubmitButtonPair} from './SubmitButtonPair';
 
 function EventMenuEditor({event, lines}: {event: DinnerEvent; lines: RecipeLines}): ReactElement {
     const navigation = useNavigation();
@@ -25,7 +25,7 @@ function EventMenuEditor({event, lines}: {event: DinnerEvent; lines: RecipeLines
         priceText: formatDollarText(event.pricePerSeatCents),
         lines,
     });
-    const {errors, firstError, validate} = useMenuValidation(draft.value);
+    const {errors, errorSummary, validate} = useMenuValidation(draft.value);
     const save = useCallable('saveEventMenu');
 
     async function submitMenu(): Promise<void> {
@@ -40,10 +40,10 @@ function EventMenuEditor({event, lines}: {event: DinnerEvent; lines: RecipeLines
     const footer = (
         <>
             <AddedAllergensNotice event={event} menu={draft.value} />
-            <SubmitButtonPair
-                primary={{label: 'Save menu', isLoading: save.isPending, onPress: submitMenu}}
-                secondary={null}
-                errorMessage={firstError ?? save.errorMessage}
+            <SubmitButton
+                label="Save menu"
+                action={{...save, errorMessage: errorSummary ?? save.errorMessage}}
+                onPress={submitMenu}
             />
         </>
     );

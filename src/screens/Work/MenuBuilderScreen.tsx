@@ -45,7 +45,7 @@ function MenuBuilder({
     const refusalSheet = useDisclosure();
     const savedDraft = menu ? toMenuDraft(menu, lines) : createBlankMenuDraft(menuId);
     const draft = useStoredDraft(`menuDraft/${menu?.id ?? 'new'}`, menuDraftSchema, savedDraft);
-    const {errors, firstError, validate} = useMenuValidation(draft.value);
+    const {errors, errorSummary, validate} = useMenuValidation(draft.value);
     const save = useAction(saveMenu);
 
     async function submitMenu(requirement: MenuRequirement): Promise<void> {
@@ -90,7 +90,7 @@ function MenuBuilder({
             <PublishRefusalSheet sheet={refusalSheet} />
             <SubmitButtonPair
                 {...getButtons()}
-                errorMessage={firstError ?? save.errorMessage}
+                errorMessage={errorSummary ?? save.errorMessage}
                 disabledReason={isUploading && 'Uploading your photo…'}
             />
         </>

@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
-import {CoverThumbnail} from '../../components/CoverImage';
+import {CoverBanner} from '../../components/CoverBanner';
 import {EmptyState} from '../../components/EmptyState';
-import {Icon} from '../../components/Icon';
 import {QueryList} from '../../components/QueryList';
 import {Screen} from '../../components/Screen';
+import {CardsSkeleton} from '../../components/Skeleton';
 import {Column, Row} from '../../components/Stack';
-import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {Menu} from '../../entities/menu';
@@ -18,26 +17,22 @@ import {formatMenuSize} from '../../utils/formatMenu';
 import {formatPrice} from '../../utils/formatMoney';
 import {getMenuStatusTag} from './menu/getMenuStatusTag';
 
-function MenuRow({menu}: {menu: Menu}): ReactElement {
+function MenuTile({menu}: {menu: Menu}): ReactElement {
     const navigation = useNavigation();
     return (
-        <Touchable onPress={() => navigation.open('Work/Menu', {menuId: menu.id})} style={styles.row}>
-            <CoverThumbnail cover={menu.cover} size={76} />
-            <Column fill gap={4}>
-                <Text variant="dish" numberOfLines={3}>
-                    {menu.title}
-                </Text>
-                <Text variant="secondary">{formatMenuSize(menu)}</Text>
-                <Row wrap gap={8}>
-                    <Tag {...getMenuStatusTag(menu)} />
+        <Touchable onPress={() => navigation.open('Work/Menu', {menuId: menu.id})} style={styles.tile}>
+            <CoverBanner cover={menu.cover} tag={getMenuStatusTag(menu)} />
+            <Column gap={2}>
+                <Text variant="heading">{menu.title}</Text>
+                <Row wrap justify="space-between" style={styles.details}>
+                    <Text variant="secondary">{formatMenuSize(menu)}</Text>
                     {menu.pricePerSeatCents > 0 && (
                         <Text variant="secondary">
-                            <Text variant="secondaryLabel">{formatPrice(menu.pricePerSeatCents)}</Text> a seat
+                            <Text variant="label">{formatPrice(menu.pricePerSeatCents)}</Text> a seat
                         </Text>
                     )}
                 </Row>
             </Column>
-            <Icon name="chevron-right" color="onSurfaceVariant" />
         </Touchable>
     );
 }
@@ -52,7 +47,9 @@ export function MenuLibraryScreen(): ReactElement {
             <QueryList
                 query={query}
                 items={query.data}
-                renderItem={menu => <MenuRow menu={menu} />}
+                separator="large"
+                skeleton={<CardsSkeleton />}
+                renderItem={menu => <MenuTile menu={menu} />}
                 empty={
                     <EmptyState
                         illustration="menu"
@@ -66,4 +63,4 @@ export function MenuLibraryScreen(): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({row: {paddingVertical: 12, flexDirection: 'row', alignItems: 'center', gap: 14}});
+const styles = StyleSheet.create({tile: {gap: 10}, details: {columnGap: 12}});

@@ -14,9 +14,11 @@ import {getSoldOutCents, MAX_DURATION_MINUTES, MIN_DURATION_MINUTES} from '../..
 import {MAX_CAPACITY, MIN_CAPACITY} from '../../../entities/event';
 import {parseCents} from '../../../entities/money';
 import {getClubDate} from '../../../entities/time';
+import {useIsCompact} from '../../../hooks/useIsCompact';
 import {useNow} from '../../../hooks/useNow';
-import {formatArea, formatCount} from '../../../utils/formatText';
+import {formatCount} from '../../../utils/formatText';
 import type {DinnerForm} from './dinnerForm';
+import {TableDiagram} from './TableDiagram';
 
 const DURATION_STEP_MINUTES = 30;
 const DURATION_OPTIONS = Array.from(
@@ -94,7 +96,7 @@ export function ScheduleFields({form, isFrozen}: FieldsProps & {isFrozen?: boole
 }
 
 export function VenueFields({form: {control}, isFrozen}: FieldsProps & {isFrozen?: boolean}): ReactElement {
-    const address = useWatch({control, name: 'address'});
+    const city = useWatch({control, name: 'address.city'});
     if (!isFrozen) {
         return <AddressFields control={control} />;
     }
@@ -109,7 +111,7 @@ export function VenueFields({form: {control}, isFrozen}: FieldsProps & {isFrozen
             />
             <ButtonField
                 label="City or town"
-                text={formatArea(address)}
+                text={city}
                 placeholder=""
                 icon="lock-outline"
                 isDisabled
@@ -132,9 +134,11 @@ export function SeatFields({
 }: FieldsProps & {takenSeatCount?: number}): ReactElement {
     const {field: capacity} = useController({control, name: 'capacity'});
     const pricePerSeatCents = parseCents(useWatch({control, name: 'priceText'})) ?? 0;
+    const isCompact = useIsCompact();
     const hasSales = takenSeatCount > 0;
     return (
         <Column gap={20}>
+            {!isCompact && <TableDiagram seatCount={capacity.value} takenSeatCount={takenSeatCount} />}
             <Stepper
                 label="Seats"
                 description={hasSales ? `${takenSeatCount} already taken` : `From ${MIN_CAPACITY} to ${MAX_CAPACITY}`}

@@ -6,11 +6,14 @@ import {
     type MenuRequirement,
     type ValidMenu,
 } from '../../../entities/menuDraft';
+import {summarizeErrors} from '../../../utils/summarizeErrors';
+
+const FIELD_NAMES = {title: 'title', priceText: 'price', diningStyles: 'dining styles', courses: 'courses'};
 
 interface MenuValidation {
     /** Empty until `validate` is called. From then on they follow the draft. */
     errors: MenuDraftErrors;
-    firstError: string | undefined;
+    errorSummary: string | null;
     validate(requirement: MenuRequirement): ValidMenu | null;
 }
 
@@ -19,7 +22,7 @@ export function useMenuValidation(draft: MenuDraft): MenuValidation {
     const errors = lastRequirement ? validateMenuDraft(draft, lastRequirement).errors : {};
     return {
         errors,
-        firstError: Object.values(errors).find(Boolean),
+        errorSummary: summarizeErrors(errors, FIELD_NAMES),
         validate(requirement) {
             setLastRequirement(requirement);
             return validateMenuDraft(draft, requirement).valid;

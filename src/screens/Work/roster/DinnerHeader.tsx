@@ -2,10 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {CoverThumbnail} from '../../../components/CoverImage';
+import {CoverBanner} from '../../../components/CoverBanner';
 import {Notice} from '../../../components/Notice';
 import {Column, Row} from '../../../components/Stack';
-import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {isChefDraft, isDinnerEditable} from '../../../entities/dinner';
 import {getHeldSeatCount, type DinnerEvent} from '../../../entities/event';
@@ -57,21 +56,16 @@ export function DinnerHeader({event}: {event: DinnerEvent}): ReactElement {
     const buttonProps = {isCompact: true, variant: 'secondary', style: styles.button} as const;
     return (
         <Column gap={16}>
-            <Row gap={14} align="flex-start">
-                <CoverThumbnail cover={event.cover} size={88} />
-                <Column fill gap={2}>
-                    <Text variant="heading" role="heading">
-                        {event.title}
-                    </Text>
-                    <Text variant="secondary">{formatDateTime(event.startsAt)}</Text>
-                    <Text variant="secondary">
-                        {venue ? `${venue.address.line1}, ${event.city}` : formatArea(event)}
-                    </Text>
-                    <Row style={styles.tag}>
-                        <Tag {...getDinnerStatusTag(event, now)} />
-                    </Row>
-                </Column>
-            </Row>
+            <CoverBanner cover={event.cover} tag={getDinnerStatusTag(event, now)} />
+            <Column gap={2}>
+                <Text variant="overline" color="primary">
+                    {formatDateTime(event.startsAt)}
+                </Text>
+                <Text variant="heading" role="heading">
+                    {event.title}
+                </Text>
+                <Text variant="secondary">{venue ? `${venue.address.line1}, ${event.city}` : formatArea(event)}</Text>
+            </Column>
             <DinnerSales event={event} now={now} />
             <Row wrap gap={8}>
                 {proposalId ? (
@@ -102,4 +96,4 @@ export function DinnerHeader({event}: {event: DinnerEvent}): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({tag: {marginTop: 4}, button: {flexGrow: 1}});
+const styles = StyleSheet.create({button: {flexGrow: 1}});

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Avatar} from '../../../components/Avatar';
 import {DividedList} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
+import {CheckMark} from '../../../components/CheckMark';
 import {ListRow} from '../../../components/ListRow';
 import {Section} from '../../../components/Section';
 import {Spinner} from '../../../components/Spinner';
@@ -52,19 +52,16 @@ function GuestRow({ticket, trailing}: {ticket: Ticket; trailing?: ReactElement})
 function CheckInRow({ticket}: {ticket: Ticket}): ReactElement {
     const checkIn = useCallable('checkInGuest', {showsErrorToast: true});
     const isCheckedIn = ticket.checkedInAt !== null;
-    const mark = (
-        <Icon
-            name={isCheckedIn ? 'check-circle' : 'circle-outline'}
-            size={30}
-            color={isCheckedIn ? 'primary' : 'outline'}
-        />
-    );
+
     return (
         <Touchable
             role="checkbox"
             aria-checked={isCheckedIn}
             onPress={() => checkIn.run({ticketId: ticket.id, isCheckedIn: !isCheckedIn})}>
-            <GuestRow ticket={ticket} trailing={checkIn.isPending ? <Spinner label="Saving" /> : mark} />
+            <GuestRow
+                ticket={ticket}
+                trailing={checkIn.isPending ? <Spinner label="Saving" /> : <CheckMark isChecked={isCheckedIn} />}
+            />
         </Touchable>
     );
 }
