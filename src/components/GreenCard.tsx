@@ -9,9 +9,7 @@ export const GREEN_THEME: Theme = {
     colors: {
         ...DARK_COLORS,
         background: BRAND_COLORS.green,
-        surface: BRAND_COLORS.green,
         surfaceVariant: BRAND_COLORS.greenRaised,
-        outlineVariant: BRAND_COLORS.greenRaised,
         onSurface: BRAND_COLORS.cream,
         onSurfaceVariant: BRAND_COLORS.cream,
         primary: BRAND_COLORS.cream,
@@ -20,11 +18,13 @@ export const GREEN_THEME: Theme = {
     },
 };
 
+const CARD_STYLE = {borderWidth: 0, backgroundColor: BRAND_COLORS.green};
+
 /** The card for a screen's most important item. Its children get the green theme. */
-export function GreenCard(props: CardProps): ReactElement {
+export function GreenCard({style, ...props}: CardProps): ReactElement {
     return (
         <ThemeContext value={GREEN_THEME}>
-            <Card {...props} />
+            <Card {...props} style={[CARD_STYLE, style]} />
         </ThemeContext>
     );
 }

@@ -6,7 +6,7 @@ import {defineListQuery} from './query/listQuery';
 import type {QuerySource} from './query/querySource';
 
 /** Search runs on the phone over the whole directory, so its pages are larger than those of other lists. */
-export const CHEF_PAGE_SIZE = 50;
+const CHEF_PAGE_SIZE = 50;
 const KITCHEN_PAGE_SIZE = 5;
 
 export function createChefDirectoryQuery(): QuerySource<Chef[]> {

@@ -1,7 +1,6 @@
 import {chefSchema, type Chef} from '../entities/chef';
 import {eventSchema, type DinnerEvent} from '../entities/event';
 import {menuSchema, type Menu} from '../entities/menu';
-import {paymentSchema, type Payment} from '../entities/payment';
 import {profileSchema, type Profile} from '../entities/profile';
 import {recipeSchema, type Recipe} from '../entities/recipe';
 import {defineDocumentQuery} from './query/documentQuery';
@@ -21,10 +20,6 @@ export function createMenuQuery(menuId: string): QuerySource<Menu | null> {
 
 export function createProfileQuery(userId: string): QuerySource<Profile | null> {
     return defineDocumentQuery(`profiles/${userId}`, profileSchema);
-}
-
-export function createPaymentQuery(paymentId: string): QuerySource<Payment | null> {
-    return defineDocumentQuery(`payments/${paymentId}`, paymentSchema);
 }
 
 /** `id` is the id of a menu or an event. */

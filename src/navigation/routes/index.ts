@@ -12,7 +12,7 @@ import {proposalsRoutes} from './proposals';
 import {threadsRoutes} from './threads';
 import {workRoutes} from './work';
 
-export const ROUTES = {
+const ROUTES = {
     ...appRoutes,
     ...authRoutes,
     ...chefsRoutes,

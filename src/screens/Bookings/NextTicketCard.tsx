@@ -40,7 +40,7 @@ export function NextTicketCard({event, subtitle, tag, onPress}: NextTicketCardPr
 }
 
 const styles = StyleSheet.create({
-    card: {marginTop: 12, marginBottom: 8, padding: 0, borderWidth: 0, overflow: 'hidden'},
+    card: {marginTop: 12, marginBottom: 8, padding: 0, overflow: 'hidden'},
     cover: {aspectRatio: 2.3},
     details: {padding: 16},
     tags: {marginTop: 6},

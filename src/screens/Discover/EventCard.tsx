@@ -5,7 +5,7 @@ import {CoverImage} from '../../components/CoverImage';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {getAvailableSeatCount, type DinnerEvent} from '../../entities/event';
+import {getAvailableSeatCount, isEventOnSale, type DinnerEvent} from '../../entities/event';
 import {DINING_STYLE_LABELS} from '../../entities/menu';
 import {useClient} from '../../hooks/useClient';
 import {useNavigation} from '../../hooks/useNavigation';
@@ -49,9 +49,11 @@ export const EventCard = memo(function DiscoverEventCard({
 }: EventCardProps): ReactElement {
     const client = useClient();
     const navigation = useNavigation();
-    const availableSeatCount = getAvailableSeatCount(event, useNow());
+    const now = useNow();
+    const isOnSale = isEventOnSale(event, now);
+    const availableSeatCount = isOnSale ? getAvailableSeatCount(event, now) : 0;
     const isScarce = hasFewSeats(availableSeatCount);
-    const seatsLeft = formatSeatsLeft(availableSeatCount);
+    const seatsLeft = isOnSale ? formatSeatsLeft(availableSeatCount) : 'Sales closed';
     const [diningStyle] = event.menu?.diningStyles ?? [];
 
     async function openEvent(): Promise<void> {

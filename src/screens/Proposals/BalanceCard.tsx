@@ -3,7 +3,13 @@ import {AmountRow} from '../../components/AmountRow';
 import {Card, Divider} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {getEventCutoff} from '../../entities/event';
-import {calculateHostBalanceCents, getTotalCents, type Party, type Proposal} from '../../entities/proposal';
+import {
+    calculateHostBalanceCents,
+    getStaffRefundCents,
+    getTotalCents,
+    type Party,
+    type Proposal,
+} from '../../entities/proposal';
 import {formatDeadline} from '../../utils/formatDate';
 import {formatPrice} from '../../utils/formatMoney';
 import {formatCount, getFirstName} from '../../utils/formatText';
@@ -30,7 +36,7 @@ function describeSettlement(proposal: Proposal): string {
 }
 
 export function BalanceRow({proposal, party}: {proposal: Proposal; party: Party}): ReactElement {
-    const balanceCents = calculateHostBalanceCents(proposal);
+    const balanceCents = calculateHostBalanceCents(proposal) - getStaffRefundCents(proposal);
     return (
         <AmountRow isTotal label={getBalanceLabel(proposal, party, balanceCents < 0)} cents={Math.abs(balanceCents)} />
     );
@@ -39,6 +45,7 @@ export function BalanceRow({proposal, party}: {proposal: Proposal; party: Party}
 /** The total, less the deposit and what guests have paid: the running balance until settlement, and then its result. */
 export function BalanceCard({proposal, party}: {proposal: Proposal; party: Party}): ReactElement {
     const seats = `${formatPrice(proposal.pricePerSeatCents)} × ${formatCount(proposal.guestCount, 'guest')}`;
+    const staffRefundCents = getStaffRefundCents(proposal);
     return (
         <Card gap={8}>
             <AmountRow label={seats} cents={getTotalCents(proposal)} />
@@ -46,6 +53,7 @@ export function BalanceCard({proposal, party}: {proposal: Proposal; party: Party
             {proposal.guestPaymentsCents > 0 && (
                 <AmountRow label="Paid by guests" cents={-proposal.guestPaymentsCents} />
             )}
+            {staffRefundCents > 0 && <AmountRow label="Refunded by Tableleaf" cents={-staffRefundCents} />}
             <Divider />
             <BalanceRow proposal={proposal} party={party} />
             {proposal.balanceStatus === 'upcoming' && !proposal.hasLateTerms && (

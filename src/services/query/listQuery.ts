@@ -57,7 +57,7 @@ function subscribeToPages<T>(
         pages.splice(firstIndex).forEach(page => page.unsubscribe());
     }
 
-    function advance(): void {
+    function openNextPageOrEmit(): void {
         const lastPage = pages[pages.length - 1];
         if (lastPage?.cursor && pages.length < requestedPageCount) {
             openPage(query(baseQuery, startAfter(lastPage.cursor)));
@@ -83,7 +83,7 @@ function subscribeToPages<T>(
                 closePages(index + 1);
             }
             Object.assign(page, {items, cursor});
-            advance();
+            openNextPageOrEmit();
         };
         const page: Page<T> = {
             items: null,
@@ -109,7 +109,7 @@ function subscribeToPages<T>(
         loadMore() {
             if (pages[pages.length - 1]?.cursor) {
                 requestedPageCount = pages.length + 1;
-                advance();
+                openNextPageOrEmit();
             }
         },
         unsubscribe: () => closePages(0),
