@@ -22,22 +22,25 @@ export function getChartLastMonth(month: string, currentMonth: string): string {
     return addMonths(month, monthsAgo % EARNINGS_CHART_MONTH_COUNT);
 }
 
-const amountsSchema = z.object({grossCents: centsSchema, refundedCents: centsSchema, netCents: centsSchema});
+/** Negative in a month that refunds more than it charges. */
+const netCentsSchema = z.number().int();
+
+const amountsSchema = z.object({grossCents: centsSchema, refundedCents: centsSchema, netCents: netCentsSchema});
 export type EarningsAmounts = z.infer<typeof amountsSchema>;
 
-/** One month's charges for a dinner, or for all meal prep orders. */
+/** One month's charges and refunds for a dinner, or for all meal prep orders. */
 const earningsGroupSchema = amountsSchema.extend({
     id: z.string(),
     title: z.string(),
     paymentCount: z.number().int(),
-    /** Null for meal prep. `totalNetCents` includes the dinner's charges in other months. */
+    /** Null for meal prep. `totalNetCents` includes the dinner's payments in other months. */
     dinner: z.object({startsAt: instantSchema, cover: coverSchema, totalNetCents: centsSchema}).nullable(),
 });
 export type EarningsGroup = z.infer<typeof earningsGroupSchema>;
 
-/** A charge counts in the month in which it was captured, net of all its refunds. */
+/** A charge or a refund counts in the month in which it completed, so a month that was paid out never changes. */
 export const earningsStatementSchema = amountsSchema.extend({groups: z.array(earningsGroupSchema)});
 export type EarningsStatement = z.infer<typeof earningsStatementSchema>;
 
-export const monthlyEarningsSchema = z.object({month: earningsMonthSchema, netCents: centsSchema});
+export const monthlyEarningsSchema = z.object({month: earningsMonthSchema, netCents: netCentsSchema});
 export type MonthlyEarnings = z.infer<typeof monthlyEarningsSchema>;

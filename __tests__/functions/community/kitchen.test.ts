@@ -95,7 +95,7 @@ describe('earnings', () => {
         expect(months.map(({netCents}) => netCents)).toEqual([0, 0, 0, 0, 8500, 17_000]);
     });
 
-    it('counts a later refund in the month of its charge', async () => {
+    it('counts a later refund in its own month, as the payout does', async () => {
         const chargeId = await sellSeats(1);
         server.setTime('2027-02-05T12:00:00-05:00');
         await refundCharge(chargeId, 8500);
@@ -103,8 +103,18 @@ describe('earnings', () => {
         const months = await server.call('ines', 'listMonthlyEarnings', {lastMonth: '2027-02'});
 
         expect(months.slice(-2)).toEqual([
-            {month: '2027-01', netCents: 0},
-            {month: '2027-02', netCents: 0},
+            {month: '2027-01', netCents: 8500},
+            {month: '2027-02', netCents: -8500},
+        ]);
+    });
+
+    it('lists a dinner that has only a refund in the month', async () => {
+        const chargeId = await sellSeats(2);
+        server.setTime('2027-02-05T12:00:00-05:00');
+        await refundCharge(chargeId, 2000);
+
+        expect((await getStatement('2027-02')).groups).toMatchObject([
+            {paymentCount: 0, refundedCents: 2000, netCents: -2000, dinner: {totalNetCents: 15_000}},
         ]);
     });
 
