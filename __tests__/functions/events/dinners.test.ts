@@ -223,7 +223,7 @@ describe('editing a dinner', () => {
         await editDinner(eventId, {address: NEW_STREET});
 
         expect(await server.listNotifications('dana')).toMatchObject([
-            {body: 'The address is now 9 Hope Street, Providence, RI 02906.'},
+            {body: 'The address has changed.', venueEventId: eventId},
         ]);
     });
 

@@ -34,7 +34,7 @@ async function notifyOfCancellation(
     for (const buyerId of listBuyerIds(tickets)) {
         const refund = formatCents(sumAmountCents(tickets.filter(ticket => ticket.buyerId === buyerId)));
         const apology = `We’re sorry: ${chefName} had to cancel. Your ${refund} is on its way back to your card.`;
-        await notifyGuests(transaction, event, [buyerId], {
+        notifyGuests(transaction, event, [buyerId], {
             topic: 'tickets',
             title: `${event.title} is cancelled`,
             body: reason ? `${apology} From ${chefName}: “${reason}”` : apology,

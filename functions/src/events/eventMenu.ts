@@ -29,7 +29,7 @@ async function notifyOfMenuChange(transaction: Transaction, event: DinnerEvent, 
         // A host, who reads the venue, gets the proposal's own notification.
         const venue = await transaction.get(getVenues(transaction).doc(event.id));
         const guestIds = buyerIds.filter(buyerId => !venue?.readerIds.includes(buyerId));
-        await notifyGuests(transaction, event, guestIds, {
+        notifyGuests(transaction, event, guestIds, {
             topic: 'chefUpdates',
             title: 'The menu changed',
             body: change,
@@ -40,7 +40,7 @@ async function notifyOfMenuChange(transaction: Transaction, event: DinnerEvent, 
         ? 'Check the dishes against your allergies.'
         : 'If that doesn’t work for you, you can refund your ticket until the dinner starts.';
     // The topic differs so that a member who muted chef updates still hears about an allergen.
-    await notifyGuests(transaction, event, buyerIds, {
+    notifyGuests(transaction, event, buyerIds, {
         topic: 'tickets',
         title: `The menu now includes ${formatAllergenList(added)}`,
         body: `${change} ${nextStep}`,

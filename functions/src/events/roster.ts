@@ -56,7 +56,7 @@ export const sendDinnerUpdate: CallableHandler<'sendDinnerUpdate'> = (context, {
             throw new AppError('dinner-update-limit', `eventId=${eventId} reached maxCount=${maxCount}`, {maxCount});
         }
         transaction.set(reference, {id: updateId, body, recipientCount: buyerIds.length, sentAt: transaction.now});
-        await notifyGuests(transaction, event, buyerIds, {
+        notifyGuests(transaction, event, buyerIds, {
             topic: 'chefUpdates',
             title: `An update from ${getFirstName(event.chefName)} about ${event.title}`,
             body,

@@ -107,7 +107,7 @@ function describeChanges(event: DinnerEvent, previousAddress: Address, details: 
     return [
         details.title !== event.title && `The dinner is now called ${details.title}.`,
         details.durationMinutes !== event.durationMinutes && `It now ends at ${endTime}.`,
-        isVenueRevealed && hasMoved && `The address is now ${formatAddress(details.address)}.`,
+        isVenueRevealed && hasMoved && 'The address has changed.',
     ].filter(sentence => sentence !== false);
 }
 
@@ -136,7 +136,7 @@ async function updateDinner(
 
     const changes = describeChanges(event, venue.address, details, transaction.now);
     if (changes.length > 0) {
-        await notifyGuests(transaction, updated, listBuyerIds(await listPaidTickets(transaction, event.id)), {
+        notifyGuests(transaction, updated, listBuyerIds(await listPaidTickets(transaction, event.id)), {
             topic: 'tickets',
             title: `A change to ${event.title}`,
             body: changes.join(' '),

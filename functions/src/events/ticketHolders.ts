@@ -17,13 +17,13 @@ interface DinnerMessage extends Pick<MessageContent, 'title' | 'body'> {
     updatesCalendar?: boolean;
 }
 
-export async function notifyGuests(
+export function notifyGuests(
     transaction: Transaction,
     event: DinnerEvent,
     userIds: string[],
     {updatesCalendar, ...message}: DinnerMessage,
-): Promise<void> {
-    const {details, calendarEntry} = await getEventMessageDetails(transaction, event);
+): void {
+    const {details, calendarEntry, venueEventId} = getEventMessageDetails(transaction, event);
     for (const userId of userIds) {
         addNotification(transaction, {
             ...message,
@@ -31,6 +31,7 @@ export async function notifyGuests(
             route: `event/${event.id}`,
             actionLabel: 'View dinner',
             details,
+            venueEventId,
             calendarEntry: updatesCalendar ? calendarEntry : null,
         });
     }
