@@ -71,6 +71,7 @@ export function createCallableTable(server: SeedContext, ids: GeneratedIds): Cal
         confirmPayment: ['member', {paymentId}, DENIED],
         cancelPayment: ['member', {paymentId}, DENIED],
         getSavedCard: ['member', {}, NO_TARGET],
+        removeSavedCard: ['member', {}, NO_TARGET],
         startCardSetup: ['member', {setupId: 'newSetup'}, NO_TARGET],
 
         holdSeats: ['member', {eventId: `booking-${proposalId}`, seatCount: 1}, 'sales-closed'],

@@ -1,8 +1,9 @@
 import {FEATURES} from '../../functions/src/features';
 import {CALLABLES, type CallableName} from '../../src/entities/callables';
 import type {CallableAccess} from '../../src/entities/callables/defineCallable';
+import {readDocumentVersions} from '../support/listAllDocuments';
 import {createCallableTable, NO_TARGET, SUCCEEDED, type CallableTable} from './callableTable';
-import {OUTSIDER, OWNED, readDocumentVersions, setUpClub, type GeneratedIds} from './clubFixture';
+import {OUTSIDER, OWNED, setUpClub, type GeneratedIds} from './clubFixture';
 
 const NAMES = Object.keys(CALLABLES).sort() as CallableName[];
 

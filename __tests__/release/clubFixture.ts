@@ -110,23 +110,6 @@ async function seedOutsider(server: SeedContext, outsider: User) {
     ]);
 }
 
-/** Returns the update time of every document in the database, by path. */
-export async function readDocumentVersions(server: SeedContext): Promise<Record<string, string>> {
-    const database = `projects/${server.auth.app.options.projectId}/databases/(default)`;
-    // Only the REST API can query all collections at once. The emulator treats the token `owner` as an administrator.
-    const response = await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${database}/documents:runQuery`, {
-        method: 'POST',
-        headers: {authorization: 'Bearer owner'},
-        body: JSON.stringify({
-            structuredQuery: {from: [{allDescendants: true}], select: {fields: [{fieldPath: '__name__'}]}},
-        }),
-    });
-    const results: {document: {name: string; updateTime: string}}[] = await response.json();
-    return Object.fromEntries(
-        results.map(({document}) => [document.name.split('/documents/')[1], document.updateTime]),
-    );
-}
-
 /** Seeds one club for all tests of the file. The fake gateway keeps its records in the same database. */
 export function setUpClub(onReady: (ids: GeneratedIds) => void): SeedContext {
     const projectId = `demo-test-${createRandomId().slice(0, 12)}`;

@@ -8,8 +8,8 @@ import {invokeCallable} from '../../functions/src/core/invokeCallable';
 import {createProductionDependencies} from '../../functions/src/productionDependencies';
 import {NO_ALLERGIES as allergies} from '../../src/entities/allergies';
 import type {CallableName, CallableRequest} from '../../src/entities/callables';
+import {readDocumentVersions} from '../support/listAllDocuments';
 import {setUpTestServer, type TestServer} from '../support/testServer';
-import {readDocumentVersions} from './clubFixture';
 
 /** The adapters are created and never used. */
 const SETTINGS = {

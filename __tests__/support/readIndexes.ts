@@ -20,18 +20,21 @@ export interface IndexConfig {
     fieldOverrides: {collectionGroup: string; fieldPath: string; indexes: (IndexMode & {queryScope: string})[]}[];
 }
 
+function readConfigFile(filePath: string): IndexConfig {
+    return {indexes: [], fieldOverrides: [], ...JSON.parse(fs.readFileSync(filePath, 'utf8'))};
+}
+
 export function readIndexes(): IndexConfig {
-    const configs: Partial<IndexConfig>[] = fs
-        .readdirSync(PROJECT_DIRECTORY)
-        .flatMap(name => (name === 'rules' ? fs.readdirSync(path.join(PROJECT_DIRECTORY, name)) : []))
+    const config = readConfigFile(path.join(PROJECT_DIRECTORY, 'firestore.indexes.json'));
+    const directory = path.join(PROJECT_DIRECTORY, 'rules');
+    const fragments = (fs.existsSync(directory) ? fs.readdirSync(directory) : [])
         .filter(name => name.endsWith('.indexes.json'))
-        .map(name => `rules/${name}`)
-        .concat('firestore.indexes.json')
-        .map(name => JSON.parse(fs.readFileSync(path.join(PROJECT_DIRECTORY, name), 'utf8')));
-    const indexes = configs.flatMap(config => config.indexes ?? []);
+        .map(name => readConfigFile(path.join(directory, name)));
+    const fragmentIndexes = new Map(
+        fragments.flatMap(({indexes}) => indexes).map(index => [JSON.stringify(index), index]),
+    );
     return {
-        indexes:
-            configs.length > 1 ? [...new Map(indexes.map(index => [JSON.stringify(index), index])).values()] : indexes,
-        fieldOverrides: configs.flatMap(config => config.fieldOverrides ?? []),
+        indexes: [...config.indexes, ...fragmentIndexes.values()],
+        fieldOverrides: [config, ...fragments].flatMap(({fieldOverrides}) => fieldOverrides),
     };
 }

@@ -1,11 +1,4 @@
-import {seedCommunity} from '../../../dev/seed/community';
-import {seedDinners} from '../../../dev/seed/dinners';
-import {seedMealPrep} from '../../../dev/seed/mealPrep';
-import {seedMembership} from '../../../dev/seed/membership';
-import {seedPantry} from '../../../dev/seed/pantry';
-import {seedPeople} from '../../../dev/seed/people';
-import {seedProposals} from '../../../dev/seed/proposals';
-import {seedThreads} from '../../../dev/seed/threads';
+import {populateClub} from '../../../dev/seed';
 import {requireDocument} from '../../../functions/src/core/collection';
 import {getTickets, getUsers} from '../../../functions/src/core/collections';
 import {FEATURES} from '../../../functions/src/features';
@@ -20,6 +13,7 @@ import type {Commitment} from '../../../src/entities/membership';
 import {DAY_MS} from '../../../src/entities/time';
 import type {User} from '../../../src/entities/user';
 import {getFirstName} from '../../../src/utils/formatText';
+import {listAllDocuments} from '../../support/listAllDocuments';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 
 /** A host and guest, a meal prep subscriber, and a chef. */
@@ -28,33 +22,9 @@ const DELETED_USER_IDS = ['dana', 'marcus', 'ines'];
 let server: TestServer;
 setUpTestServer(testServer => (server = testServer));
 
-async function populateClub() {
-    const people = await seedPeople(server);
-    await seedDinners(server, people);
-    await Promise.all(
-        [seedMembership, seedCommunity, seedProposals, seedMealPrep, seedPantry].map(seed => seed(server, people)),
-    );
-    await seedThreads(server, people);
-}
-
-/** Reads every document at any depth, with a query that the Admin SDK cannot express. */
-async function listAllDocuments() {
-    const root = `projects/${server.auth.app.options.projectId}/databases/(default)/documents`;
-    const response = await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${root}:runQuery`, {
-        method: 'POST',
-        headers: {authorization: 'Bearer owner', 'content-type': 'application/json'},
-        body: JSON.stringify({structuredQuery: {from: [{allDescendants: true}]}}),
-    });
-    const results = (await response.json()) as {document: {name: string; fields: object}}[];
-    return results.map(({document}) => ({
-        path: document.name.slice(root.length + 1),
-        json: JSON.stringify(document.fields),
-    }));
-}
-
 async function findPersonalData({name, phone, email, homeAddress}: User) {
     const values = [name, getFirstName(name), phone!, email!, homeAddress!.line1];
-    const documents = await listAllDocuments();
+    const documents = await listAllDocuments(server);
     return documents.flatMap(({path, json}) =>
         values.filter(value => json.includes(value)).map(value => `${path}: ${value}`),
     );
@@ -83,7 +53,7 @@ async function runAllJobs() {
 }
 
 it('leaves a deleted member’s name, phone, email and address in no document of the sample club', async () => {
-    await populateClub();
+    await populateClub(server);
     // Reminders and revealed addresses reach other members' notifications.
     server.advanceTime(10 * DAY_MS);
     await runAllJobs();
