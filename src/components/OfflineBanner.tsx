@@ -6,7 +6,7 @@ import {Row} from './Stack';
 import {Text} from './Text';
 
 /** Renders nothing while the device is online. */
-export function OfflineBanner({detail = 'showing what’s saved on this phone'}: {detail?: string}): ReactElement | null {
+export function OfflineBanner({detail = 'showing your saved copy'}: {detail?: string}): ReactElement | null {
     const styles = useStyles();
     if (useIsOnline()) {
         return null;

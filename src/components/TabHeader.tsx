@@ -29,5 +29,5 @@ export function TabHeader({
 
 const styles = StyleSheet.create({
     header: {paddingTop: 6, paddingBottom: 4, paddingHorizontal: SCREEN_PADDING},
-    titleRow: {minHeight: 44},
+    titleRow: {minHeight: 44, alignContent: 'center'},
 });

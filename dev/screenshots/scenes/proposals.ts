@@ -298,7 +298,7 @@ const guestScenes: Scene[] = [
             await phone.tap(/Owen Gallagher/);
             await phone.tap(/Remove from the list/);
             await phone.tap('Remove and refund $75.00');
-            await phone.page.getByText('Remove Owen Gallagher?').waitFor({state: 'hidden'});
+            await phone.waitForText('Owen Gallagher is off the list.');
             await phone.tap(/Marcus Okafor/);
             await phone.tap(/Resend invitation/);
             await phone.waitForText('Sent to Marcus Okafor.');

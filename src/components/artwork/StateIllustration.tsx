@@ -27,7 +27,7 @@ const SUBJECTS = {
     waiting: {icon: 'timer-sand', tone: 'warning'},
     locked: {icon: 'lock', tone: 'warning'},
     offline: {icon: 'cloud-off-outline', tone: 'warning'},
-    error: {icon: 'egg-off', tone: 'error'},
+    error: {icon: 'alert', tone: 'error'},
     gone: {icon: 'silverware-clean', tone: 'neutral'},
 } satisfies Record<string, {icon: IconName; tone: Tone}>;
 

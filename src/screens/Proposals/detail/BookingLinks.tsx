@@ -23,7 +23,10 @@ function AddressRow({proposal, party}: BookingView): ReactElement {
         const subtitle = isPending && party === 'chef' ? 'You’ll see the address once the deposit is paid' : '';
         return <ListRow icon="map-marker-outline" title={area} subtitle={subtitle} />;
     }
-    if (!isPending) {
+    if (isProposalClosed(proposal)) {
+        return <ListRow icon="map-marker-outline" title={address.line1} subtitle={area} />;
+    }
+    if (isConfirmed) {
         return (
             <ListRow
                 icon="map-marker-outline"

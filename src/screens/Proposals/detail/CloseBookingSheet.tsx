@@ -13,6 +13,7 @@ import {
     type BookingCancellation,
 } from '../../../entities/proposal';
 import {useAction} from '../../../hooks/useAction';
+import {useNavigation} from '../../../hooks/useNavigation';
 import {useIsOnline} from '../../../hooks/useSession';
 import {closeProposal} from '../../../services/proposals';
 import {getFirstName} from '../../../utils/formatText';
@@ -70,6 +71,8 @@ export function CloseBookingSheet({
     ...view
 }: BookingView & {label: string; onClose(): void}): ReactElement {
     const {proposal, party, now} = view;
+    const {showToast} = useNavigation();
+    const otherName = getFirstName(getPartyName(proposal, getOtherParty(party)));
     const [reason, setReason] = useState('');
     const closure = useAction(closeProposal);
     const amounts = calculateBookingCancellation(proposal, party, now);
@@ -77,6 +80,7 @@ export function CloseBookingSheet({
     async function submitClosure(): Promise<void> {
         if (await closure.run(proposal, {reason, expectedRetainedCents: amounts.retainedCents})) {
             onClose();
+            showToast(`Done. We’ve told ${otherName}.`, 'positive');
         }
     }
     return (
@@ -94,7 +98,7 @@ export function CloseBookingSheet({
             <OfflineBanner detail="reconnect to continue" />
             {proposal.depositPaid && <RefundPreview {...view} amounts={amounts} />}
             <TextField
-                label={`A note for ${getFirstName(getPartyName(proposal, getOtherParty(party)))} (optional)`}
+                label={`A note for ${otherName} (optional)`}
                 maxLength={500}
                 value={reason}
                 onChangeText={setReason}

@@ -45,6 +45,13 @@ export function InvitationRow({invitation, now}: {invitation: Invitation; now: n
             navigation.showToast(`Sent to ${label}.`, 'positive');
         }
     }
+
+    async function removeGuest(): Promise<void> {
+        if (await removal.run({invitationId})) {
+            removalSheet.close();
+            navigation.showToast(`${label} is off the list.`);
+        }
+    }
     return (
         <>
             <ListRow
@@ -97,7 +104,7 @@ export function InvitationRow({invitation, now}: {invitation: Invitation; now: n
                 isOpen={removalSheet.isOpen}
                 onClose={removalSheet.close}
                 action={removal}
-                onConfirm={() => removal.run({invitationId})}
+                onConfirm={removeGuest}
             />
         </>
     );
