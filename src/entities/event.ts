@@ -35,7 +35,7 @@ export const eventSchema = z.object({
     pricePerSeatCents: centsSchema,
     capacity: z.number().int(),
     seatsSold: z.number().int(),
-    /** The sum of the paid tickets, each at its purchase price. */
+    /** The sum of the paid tickets, each at its purchase price less any partial refund. */
     ticketSalesCents: centsSchema.default(0),
     /** Seats kept off sale for a host's party and open invitations. */
     seatsReserved: z.number().int(),
@@ -44,6 +44,8 @@ export const eventSchema = z.object({
     attendeeInitials: z.array(z.string()),
     /** When the chef last added an allergen. Tickets bought earlier stay refundable after the cutoff. */
     allergenAddedAt: instantSchema.nullable(),
+    /** True while the back office has the chef suspended, which stops sales. */
+    isChefSuspended: z.boolean().optional(),
     createdAt: instantSchema,
 });
 export type DinnerEvent = z.infer<typeof eventSchema>;
@@ -70,7 +72,16 @@ export function getAvailableSeatCount(event: DinnerEvent, now: number): number {
 }
 
 /** A chef's dinner sells until it starts; a host's dinner sells until the cutoff, when it is settled. */
-export function isEventOnSale(event: DinnerEvent, now: number): boolean {
+export function isInSalesPeriod(event: DinnerEvent, now: number): boolean {
     const salesCloseAt = event.proposalId ? getEventCutoff(event.startsAt) : event.startsAt;
     return event.status === 'published' && now < salesCloseAt;
+}
+
+export function isEventOnSale(event: DinnerEvent, now: number): boolean {
+    return isInSalesPeriod(event, now) && !event.isChefSuspended;
+}
+
+/** Ticket holders get the street address from the cutoff until the dinner ends. */
+export function isVenueRevealed(event: DinnerEvent, now: number): boolean {
+    return event.status === 'published' && now >= getEventCutoff(event.startsAt) && now < getEventEnd(event);
 }

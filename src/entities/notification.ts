@@ -36,11 +36,13 @@ export const messageContentSchema = z.object({
 });
 export type MessageContent = z.infer<typeof messageContentSchema>;
 
-/** `notifications/{id}` */
+/** `notifications/{id}`: holds no venue address, because it outlives the ticket. */
 export const notificationSchema = messageContentSchema.extend({
     id: idSchema,
     userId: idSchema,
     topic: notificationTopicSchema,
+    /** The dinner whose street address is added to the email and the SMS when they are sent. */
+    venueEventId: idSchema.optional(),
     createdAt: instantSchema,
     isRead: z.boolean(),
 });

@@ -199,6 +199,11 @@ export function getOutstandingCents(proposal: Proposal): number {
     return chefCents - proposal.guestPaymentsCents - proposal.hostPaymentsCents;
 }
 
+/** Returns what the back office refunded after settlement. It comes out of the chef's earnings, and nobody owes it. */
+export function getStaffRefundCents(proposal: Proposal): number {
+    return proposal.status === 'accepted' && proposal.balanceStatus === 'settled' ? getOutstandingCents(proposal) : 0;
+}
+
 export interface BookingCancellation {
     guestRefundCents: number;
     hostRefundCents: number;

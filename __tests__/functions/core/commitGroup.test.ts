@@ -43,6 +43,18 @@ it('drops the writes of only the operation that throws', async () => {
     expect(await getDocument(getCounter('a'))).toEqual({id: 'a', count: 3});
 });
 
+it('fails only the operation whose write Firestore refuses', async () => {
+    const writeUndefined = async (transaction: Transaction) =>
+        transaction.set(getCounter('b'), {id: 'b', count: undefined as unknown as number});
+
+    expect(await runQueued(increment, increment, writeUndefined, increment)).toEqual([
+        1,
+        2,
+        expect.stringContaining('undefined'),
+        3,
+    ]);
+});
+
 it('lets a query see a document that an earlier operation created', async () => {
     const countDocuments = async (transaction: Transaction) => (await transaction.list(getCounters(server))).length;
 

@@ -150,3 +150,14 @@ it('sends an outgoing email once to an address that has no account', async () =>
 
     expect(server.sentEmails).toMatchObject([{to: 'ann@example.com'}]);
 });
+
+it('deletes an outgoing email, which can hold an invitation code, once it is sent', async () => {
+    await runTransaction(server, 'dana', async transaction =>
+        addOutgoingEmail(transaction, {...CONTENT, to: 'ann@example.com', senderId: 'dana'}),
+    );
+    const [message] = await listDocuments(getOutgoingEmails(server));
+
+    await server.runTrigger('deliverOutgoingEmail', {id: message!.id});
+
+    expect(await listDocuments(getOutgoingEmails(server))).toEqual([]);
+});

@@ -1,7 +1,7 @@
 import {readProposal} from '../../../dev/seed/bookingBuilders';
 import {createMember, createRandomId} from '../../../dev/seed/builders';
 import {NO_ALLERGIES} from '../../../src/entities/allergies';
-import type {Proposal} from '../../../src/entities/proposal';
+import {getHostTicketId, type Proposal} from '../../../src/entities/proposal';
 import {MINUTE_MS} from '../../../src/entities/time';
 import type {TestServer} from '../../support/testServer';
 import {confirmBooking, moveToCutoff, reviseTerms, runJobAtCutoff, setUpBookingServer} from './bookingFixture';
@@ -16,10 +16,10 @@ setUpBookingServer(async ready => {
     ]);
 });
 
-async function startCheckout() {
+async function startCheckout(buyerId = 'buyer') {
     const seats = {eventId: booking.eventId!, seatCount: 2};
-    await server.call('buyer', 'holdSeats', seats);
-    return server.call('buyer', 'startTicketPayment', {
+    await server.call(buyerId, 'holdSeats', seats);
+    return server.call(buyerId, 'startTicketPayment', {
         ...seats,
         ticketId: createRandomId(),
         expectedTotalCents: 17_000,
@@ -64,6 +64,18 @@ it('refunds a checkout that finishes after settlement', async () => {
     await server.pay('buyer', session);
 
     expect(server.getGatewayNetCents('buyer')).toBe(0);
+});
+
+it('refuses to refund the host’s own ticket', async () => {
+    const refund = server.call('host', 'refundTicket', {ticketId: getHostTicketId(booking.id)});
+
+    await expect(refund).rejects.toMatchObject({code: 'host-ticket'});
+});
+
+it('lets the host refund seats that they bought in Discover', async () => {
+    const {subjectId: ticketId} = await server.pay('host', await startCheckout('host'));
+
+    expect(await server.call('host', 'refundTicket', {ticketId})).toMatchObject({refundCents: 17_000});
 });
 
 it('sells no seat of a private booking', async () => {

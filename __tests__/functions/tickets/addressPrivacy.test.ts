@@ -80,12 +80,10 @@ it('gives a ticket holder the street address through no channel before the cutof
     expect(await findVenueAt(sale, getEventCutoff(sale.event.startsAt) - 1)).toEqual([]);
 });
 
-it('gives it through every channel but the share page from the cutoff', async () => {
+it('sends it from the cutoff, and stores it in no document that would outlive the ticket', async () => {
     const sale = await createSale(server);
 
     expect(await findVenueAt(sale, getEventCutoff(sale.event.startsAt))).toEqual([
-        'documents',
-        'notifications',
         'calendarEntries',
         'emails',
         'sms',

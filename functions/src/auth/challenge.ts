@@ -7,6 +7,8 @@ import {DAY_MS, MINUTE_MS} from '../../../src/entities/time';
 import {defineCollection} from '../core/collection';
 import type {ServerContext} from '../core/context';
 import {computeHmac} from '../core/hmac';
+import {processDocuments} from '../core/processDocuments';
+import {purgeDocument} from '../core/purgeDocument';
 import {runTransaction} from '../core/runTransaction';
 import type {Transaction} from '../core/Transaction';
 
@@ -23,8 +25,10 @@ const challengeSchema = z.object({
     /** The wrong codes of the last 24 hours. */
     failedAt: z.array(instantSchema),
     lockedUntil: instantSchema,
+    /** A day after the last write, when the code, the lockout and the failures have all expired. */
+    purgeAt: instantSchema.default(0),
 });
-type Challenge = z.infer<typeof challengeSchema>;
+type Challenge = Omit<z.infer<typeof challengeSchema>, 'purgeAt'>;
 
 /** `signInChallenges/{identifier key}` */
 export const getChallenges = defineCollection('signInChallenges', challengeSchema);
@@ -36,6 +40,10 @@ function createLockedError(lockedUntil: number): AppError {
 async function readChallenge(transaction: Transaction, key: string): Promise<Challenge> {
     const stored = await transaction.get(getChallenges(transaction).doc(key));
     return stored ?? {id: key, codeHmac: null, expiresAt: 0, attemptCount: 0, failedAt: [], lockedUntil: 0};
+}
+
+function saveChallenge(transaction: Transaction, challenge: Challenge): void {
+    transaction.set(getChallenges(transaction).doc(challenge.id), {...challenge, purgeAt: transaction.now + DAY_MS});
 }
 
 export async function readUnlockedChallenge(transaction: Transaction, key: string): Promise<Challenge> {
@@ -52,7 +60,7 @@ function computeCodeHmac(transaction: Transaction, key: string, code: string): s
 
 /** Replaces the identifier's code and keeps its attempt count. */
 export async function storeCode(transaction: Transaction, key: string, code: string): Promise<void> {
-    transaction.set(getChallenges(transaction).doc(key), {
+    saveChallenge(transaction, {
         ...(await readChallenge(transaction, key)),
         codeHmac: computeCodeHmac(transaction, key, code),
         expiresAt: transaction.now + CODE_LIFETIME_MS,
@@ -60,17 +68,16 @@ export async function storeCode(transaction: Transaction, key: string, code: str
 }
 
 function recordFailure(transaction: Transaction, challenge: Challenge): AppError {
-    const reference = getChallenges(transaction).doc(challenge.id);
     const {now} = transaction;
     const failedAt = [...challenge.failedAt.filter(instant => instant > now - DAY_MS), now];
     const attemptCount = challenge.attemptCount + 1;
     const isDailyLimitReached = failedAt.length >= MAX_DAILY_FAILURE_COUNT;
     if (isDailyLimitReached || attemptCount >= MAX_CODE_ATTEMPT_COUNT) {
         const lockedUntil = now + (isDailyLimitReached ? DAY_MS : LOCKOUT_MS);
-        transaction.set(reference, {...challenge, codeHmac: null, attemptCount: 0, failedAt, lockedUntil});
+        saveChallenge(transaction, {...challenge, codeHmac: null, attemptCount: 0, failedAt, lockedUntil});
         return createLockedError(lockedUntil);
     }
-    transaction.set(reference, {...challenge, attemptCount, failedAt});
+    saveChallenge(transaction, {...challenge, attemptCount, failedAt});
     const remainingAttemptCount = Math.min(
         MAX_CODE_ATTEMPT_COUNT - attemptCount,
         MAX_DAILY_FAILURE_COUNT - failedAt.length,
@@ -94,11 +101,17 @@ export async function redeemCode<Result>(
         if (!timingSafeEqual(Buffer.from(challenge.codeHmac), Buffer.from(computeCodeHmac(transaction, key, code)))) {
             return recordFailure(transaction, challenge);
         }
-        transaction.set(getChallenges(transaction).doc(key), {...challenge, codeHmac: null, attemptCount: 0});
+        saveChallenge(transaction, {...challenge, codeHmac: null, attemptCount: 0});
         return onVerified(transaction);
     });
     if (outcome instanceof AppError) {
         throw outcome;
     }
     return outcome;
+}
+
+export function purgeSignInChallenges(context: ServerContext): Promise<void> {
+    return processDocuments(getChallenges(context).where('purgeAt', '<=', context.clock.now()), ({id}) =>
+        purgeDocument(context, getChallenges(context).doc(id)),
+    );
 }

@@ -2,6 +2,8 @@ import type {CallableAccess} from '../../../src/entities/callables/defineCallabl
 import {CERTIFICATION_TYPES, getMissingCertificationTypes} from '../../../src/entities/certification';
 import {AppError} from '../../../src/entities/errors';
 import {getAccessLevel, isActiveMember, type User} from '../../../src/entities/user';
+import {getUsers} from './collections';
+import type {Transaction} from './Transaction';
 
 export function assertAccess(user: User, access: CallableAccess): void {
     const accessLevel = getAccessLevel(user);
@@ -18,6 +20,12 @@ export function assertAccess(user: User, access: CallableAccess): void {
     if (access === 'chef' && accessLevel !== 'chef') {
         throw new AppError('chef-required', message);
     }
+}
+
+/** Returns false if `userId` is suspended, not yet approved or deleted. */
+export async function hasActiveMembership(transaction: Transaction, userId: string): Promise<boolean> {
+    const user = await transaction.get(getUsers(transaction).doc(userId));
+    return user !== null && isActiveMember(user);
 }
 
 /** Throws unless `user` is one of `allowedUserIds`, the parties to the document being changed. */

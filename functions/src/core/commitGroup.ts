@@ -13,6 +13,8 @@ const CONFLICT_CODES: unknown[] = [
     GrpcStatus.NOT_FOUND,
     GrpcStatus.ABORTED,
 ];
+/** A batch that fails with one of these was not applied. The SDK's own validation errors have no code. */
+const INVALID_WRITE_CODES: unknown[] = [undefined, GrpcStatus.INVALID_ARGUMENT];
 
 export interface GroupMember {
     context: ServerContext;
@@ -65,7 +67,7 @@ async function runInOrder(members: GroupMember[]): Promise<{outcomes: Outcome[];
 
 /**
  * Commits a prefix of `members`, at least the first, in one batch, and repeats them on a conflict. Returns the outcome
- * of each member of that prefix. An operation that throws contributes no write and does not affect the others.
+ * of each member of that prefix. An operation that throws, or whose write is invalid, does not affect the others.
  */
 export async function commitGroup(members: GroupMember[]): Promise<Outcome[]> {
     for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
@@ -74,7 +76,11 @@ export async function commitGroup(members: GroupMember[]): Promise<Outcome[]> {
             await combined?.commit();
             return outcomes;
         } catch (error) {
-            if (!CONFLICT_CODES.includes((error as {code?: unknown}).code)) {
+            const {code} = error as {code?: unknown};
+            if (INVALID_WRITE_CODES.includes(code) && outcomes.length > 1) {
+                return commitGroup(members.slice(0, 1));
+            }
+            if (!CONFLICT_CODES.includes(code)) {
                 return outcomes.map(() => ({error}));
             }
             await sleep(Math.random() * Math.min(MAX_BACKOFF_MS, BASE_BACKOFF_MS * 2 ** attempt));

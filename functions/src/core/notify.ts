@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import {messageContentSchema, type NotificationTopic} from '../../../src/entities/notification';
+import {messageContentSchema, type Notification} from '../../../src/entities/notification';
 import {getNotifications, getOutgoingEmails} from './collections';
 import type {Transaction} from './Transaction';
 
@@ -8,7 +8,7 @@ type ContentInput = z.input<typeof messageContentSchema>;
 /** Adds a notification to the commit of the state change that it reports. A trigger delivers it. */
 export function addNotification(
     transaction: Transaction,
-    {userId, topic, ...content}: ContentInput & {userId: string; topic: NotificationTopic},
+    {userId, topic, venueEventId, ...content}: ContentInput & Pick<Notification, 'userId' | 'topic' | 'venueEventId'>,
 ): void {
     const reference = getNotifications(transaction).doc();
     transaction.set(reference, {
@@ -16,6 +16,7 @@ export function addNotification(
         id: reference.id,
         userId,
         topic,
+        ...(venueEventId && {venueEventId}),
         createdAt: transaction.now,
         isRead: false,
     });

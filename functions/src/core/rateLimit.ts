@@ -1,10 +1,16 @@
 import {z} from 'zod';
 import {instantSchema} from '../../../src/entities/fields';
 import {defineCollection} from './collection';
+import type {ServerContext} from './context';
+import {processDocuments} from './processDocuments';
+import {purgeDocument} from './purgeDocument';
 import type {Transaction} from './Transaction';
 
-/** `rateLimits/{key}`: the instants of the recent uses of one limit. */
-export const getRateLimits = defineCollection('rateLimits', z.object({id: z.string(), usedAt: z.array(instantSchema)}));
+/** `rateLimits/{key}`: the instants of the recent uses of one limit. At `purgeAt` all have left its window. */
+export const getRateLimits = defineCollection(
+    'rateLimits',
+    z.object({id: z.string(), usedAt: z.array(instantSchema), purgeAt: instantSchema.default(0)}),
+);
 
 export interface RateLimit {
     key: string;
@@ -24,14 +30,22 @@ export async function consumeRateLimit(
     if (usedAt.length >= maxCount) {
         return {retryAt: Math.min(...usedAt) + windowMs};
     }
-    transaction.set(reference, {id: key, usedAt: [...usedAt, transaction.now]});
+    transaction.set(reference, {id: key, usedAt: [...usedAt, transaction.now], purgeAt: transaction.now + windowMs});
     return null;
 }
 
 /** Takes back the use of `key` that was recorded at `consumedAt`. */
 export async function releaseRateLimit(transaction: Transaction, key: string, consumedAt: number): Promise<void> {
     const reference = getRateLimits(transaction).doc(key);
-    const usedAt = (await transaction.get(reference))?.usedAt ?? [];
-    const releasedIndex = usedAt.indexOf(consumedAt);
-    transaction.set(reference, {id: key, usedAt: usedAt.filter((_, index) => index !== releasedIndex)});
+    const limit = await transaction.get(reference);
+    if (limit) {
+        const releasedIndex = limit.usedAt.indexOf(consumedAt);
+        transaction.set(reference, {...limit, usedAt: limit.usedAt.filter((_, index) => index !== releasedIndex)});
+    }
+}
+
+export function purgeRateLimits(context: ServerContext): Promise<void> {
+    return processDocuments(getRateLimits(context).where('purgeAt', '<=', context.clock.now()), ({id}) =>
+        purgeDocument(context, getRateLimits(context).doc(id)),
+    );
 }

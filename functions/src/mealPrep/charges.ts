@@ -2,12 +2,10 @@ import {AppError} from '../../../src/entities/errors';
 import {BILLABLE_ORDER_STATUSES, isBillable, type MealPrepOrder} from '../../../src/entities/mealPrepOrder';
 import type {Payment} from '../../../src/entities/payment';
 import type {Subscription} from '../../../src/entities/subscription';
-import {isActiveMember} from '../../../src/entities/user';
 import {formatMonthDay, formatShortDate} from '../../../src/utils/formatDate';
 import {formatCents} from '../../../src/utils/formatMoney';
 import {getFirstName, joinDetails} from '../../../src/utils/formatText';
-import {getDocument} from '../core/collection';
-import {getUsers} from '../core/collections';
+import {hasActiveMembership} from '../core/access';
 import type {ServerContext} from '../core/context';
 import type {CallableHandler, ChargeHandler} from '../core/feature';
 import {processDocuments} from '../core/processDocuments';
@@ -33,9 +31,8 @@ function addOrderCharge(transaction: Transaction, order: MealPrepOrder, method: 
     });
 }
 
-async function arePartiesActive(context: ServerContext, {guestId, chefId}: MealPrepOrder): Promise<boolean> {
-    const users = await Promise.all([guestId, chefId].map(userId => getDocument(getUsers(context).doc(userId))));
-    return users.every(user => user !== null && isActiveMember(user));
+async function arePartiesActive(transaction: Transaction, {guestId, chefId}: MealPrepOrder): Promise<boolean> {
+    return (await hasActiveMembership(transaction, guestId)) && hasActiveMembership(transaction, chefId);
 }
 
 async function chargeOrder(transaction: Transaction, orderId: string): Promise<void> {
@@ -45,7 +42,7 @@ async function chargeOrder(transaction: Transaction, orderId: string): Promise<v
         return;
     }
     // A suspended guest cannot skip, and a suspended chef cannot see the order.
-    if (order.status === 'scheduled' && !(await arePartiesActive(transaction.context, order))) {
+    if (order.status === 'scheduled' && !(await arePartiesActive(transaction, order))) {
         await cancelOrder(transaction, order);
         const subscription = await transaction.require(getSubscriptions(transaction).doc(order.subscriptionId));
         const title = `The ${formatShortDate(order.deliveryDate)} order is cancelled`;
@@ -76,6 +73,9 @@ export const startMealOrderPayment: CallableHandler<'startMealOrderPayment'> = a
         const order = await requireOrder(transaction, subscriptionId, orderId);
         if (order.paymentStatus !== 'unpaid') {
             throw new AppError('meal-order-not-unpaid', `orderId=${orderId} has paymentStatus=${order.paymentStatus}`);
+        }
+        if (order.status === 'scheduled' && !(await hasActiveMembership(transaction, order.chefId))) {
+            throw new AppError('meal-chef-unavailable', `chefId=${order.chefId} of orderId=${orderId} is not active`);
         }
         return addOrderCharge(transaction, order, 'sheetAndSaveCard');
     });

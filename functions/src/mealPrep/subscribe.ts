@@ -8,9 +8,7 @@ import type {User} from '../../../src/entities/user';
 import {formatArea, getFirstName, joinDetails} from '../../../src/utils/formatText';
 import {assertNoBlockBetween} from '../community/connections';
 import {assertParty} from '../core/access';
-import {getDocument, listDocuments, requireDocument} from '../core/collection';
 import {getChefs} from '../core/collections';
-import type {CallerContext} from '../core/context';
 import type {CallableHandler} from '../core/feature';
 import {consumeRateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/runTransaction';
@@ -32,11 +30,15 @@ export function assertTimeOffered(plan: MealPrepPlan, time: DeliveryTime): void 
     }
 }
 
-async function requireAvailablePlan(context: CallerContext, input: SubscribeInput): Promise<MealPrepPlan> {
-    const plan = await requireDocument(getMealPrepPlans(context).doc(input.planId));
-    const kitchen = await getDocument(getChefs(context).doc(plan.chefId));
+async function requireAvailablePlan(
+    transaction: Transaction,
+    guestId: string,
+    input: SubscribeInput,
+): Promise<MealPrepPlan> {
+    const plan = await transaction.require(getMealPrepPlans(transaction).doc(input.planId));
+    const kitchen = await transaction.get(getChefs(transaction).doc(plan.chefId));
     const {weeklyPriceCents, noticeWeeks, mode} = input.terms;
-    if (plan.chefId === context.user.id) {
+    if (plan.chefId === guestId) {
         throw new AppError('meal-plan-own', `planId=${plan.id} belongs to the caller`);
     }
     if (!plan.isOpen || !kitchen?.isListed) {
@@ -55,7 +57,7 @@ async function assertCanRequest(transaction: Transaction, guestId: string, planI
     if (await consumeRateLimit(transaction, rateLimit)) {
         throw new AppError('rate-limited', `guestId=${guestId} reached maxCount=${MAX_DAILY_REQUEST_COUNT}`);
     }
-    const [openSubscription] = await listDocuments(
+    const [openSubscription] = await transaction.list(
         getSubscriptions(transaction)
             .where('guestId', '==', guestId)
             .where('planId', '==', planId)
@@ -108,7 +110,7 @@ export const subscribeToMealPrep: CallableHandler<'subscribeToMealPrep'> = async
             assertParty(user, existing.guestId);
             return {};
         }
-        const plan = await requireAvailablePlan(context, input);
+        const plan = await requireAvailablePlan(transaction, user.id, input);
         await assertNoBlockBetween(transaction, user.id, plan.chefId);
         await assertCanRequest(transaction, user.id, plan.id);
         const subscription = createSubscription(user, plan, input, transaction.now);

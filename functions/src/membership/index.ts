@@ -10,6 +10,7 @@ import {
     signAgreements,
     submitIdentity,
 } from './onboarding';
+import {removeSavedCard} from './removeSavedCard';
 import {updateProfile} from './updateProfile';
 
 export const membershipFeature: Feature = {
@@ -21,6 +22,7 @@ export const membershipFeature: Feature = {
         finishChefOnboarding,
         continueAsGuest,
         updateProfile,
+        removeSavedCard,
         listCommitments: async context => ({commitments: await listCommitments(context, context.user.id)}),
         deleteAccount,
     },

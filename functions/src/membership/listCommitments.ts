@@ -8,7 +8,7 @@ import {joinDetails} from '../../../src/utils/formatText';
 import {listDocuments, requireDocument} from '../core/collection';
 import {getEvents, getPayments, getTickets} from '../core/collections';
 import type {ServerContext} from '../core/context';
-import {getSubscriptions} from '../mealPrep/collections';
+import {getMealPrepOrders, getSubscriptions} from '../mealPrep/collections';
 import {getProposals} from '../proposals/collections';
 
 const MAX_COUNT_PER_QUERY = 100;
@@ -68,12 +68,19 @@ async function listPublicDinners(context: ServerContext, userId: string, now: nu
 }
 
 async function listSubscriptions(context: ServerContext, userId: string): Promise<Commitment[]> {
-    const [asGuest, asChef] = await Promise.all([
+    const [asGuest, asChef, unpaidOrders] = await Promise.all([
         listPage(getSubscriptions(context).where('guestId', '==', userId).where('status', 'in', OPEN_STATUSES)),
         listPage(getSubscriptions(context).where('chefId', '==', userId).where('status', 'in', OPEN_STATUSES)),
+        listPage(getMealPrepOrders(context).where('guestId', '==', userId).where('paymentStatus', '==', 'unpaid')),
+    ]);
+    const titlesById = new Map([
+        ...unpaidOrders.map(
+            ({subscriptionId, planTitle}) => [subscriptionId, joinDetails(planTitle, 'Unpaid order')] as const,
+        ),
+        ...asGuest.map(({id, planTitle}) => [id, planTitle] as const),
     ]);
     return [
-        ...asGuest.map(({id, planTitle}): Commitment => ({kind: 'subscription', id, title: planTitle})),
+        ...[...titlesById].map(([id, title]): Commitment => ({kind: 'subscription', id, title})),
         ...asChef.map(({id, planTitle, guestName}): Commitment => ({
             kind: 'subscriber',
             id,

@@ -3,6 +3,7 @@ import type {User} from '../../../src/entities/user';
 import {getDocument} from '../core/collection';
 import {getNotifications, getOutgoingEmails, getUsers} from '../core/collections';
 import type {ServerContext} from '../core/context';
+import {addVenueAddress, findRevealedVenue, type RevealedVenue} from '../tickets/eventMessageDetails';
 import {deliverOnce} from './deliverOnce';
 import {renderEmail} from './renderEmail';
 import {renderSms} from './renderSms';
@@ -11,17 +12,27 @@ const ACCOUNT_REASON = 'This is a notice about your Tableleaf account.';
 const MEMBER_REASON = 'Choose which emails you get in the app, under Profile, then Notifications.';
 const NON_MEMBER_REASON = 'A member of Tableleaf, a dining club, gave us your address. You aren’t on a mailing list.';
 
-async function deliverByEmail(context: ServerContext, notification: Notification, user: User): Promise<void> {
+interface AddressedNotification {
+    notification: Notification;
+    user: User;
+    venue: RevealedVenue | null;
+}
+
+async function deliverByEmail(
+    context: ServerContext,
+    {notification, user, venue}: AddressedNotification,
+): Promise<void> {
     if (user.email && !isTopicMuted(notification.topic, user.mutedEmailTopics)) {
         const reason = notification.topic === 'account' ? ACCOUNT_REASON : MEMBER_REASON;
-        const email = renderEmail(context.config, {to: user.email, content: notification, reason});
+        const content = venue ? addVenueAddress(notification, venue) : notification;
+        const email = renderEmail(context.config, {to: user.email, content, reason});
         await deliverOnce(context, notification, 'email', () => context.emailSender.sendEmail(email));
     }
 }
 
-async function deliverBySms(context: ServerContext, notification: Notification, user: User): Promise<void> {
+async function deliverBySms(context: ServerContext, {notification, user, venue}: AddressedNotification): Promise<void> {
     if (user.phone && user.smsOptIn && SMS_TOPICS.includes(notification.topic)) {
-        const sms = {to: user.phone, text: renderSms(context.config, notification)};
+        const sms = {to: user.phone, text: renderSms(context.config, notification, venue?.address)};
         await deliverOnce(context, notification, 'sms', () => context.smsSender.sendSms(sms));
     }
 }
@@ -33,9 +44,10 @@ export async function deliverNotification(context: ServerContext, {id}: {id: str
     if (!user) {
         return;
     }
+    const venue = notification.venueEventId ? await findRevealedVenue(context, notification.venueEventId, user) : null;
     const results = await Promise.allSettled([
-        deliverByEmail(context, notification, user),
-        deliverBySms(context, notification, user),
+        deliverByEmail(context, {notification, user, venue}),
+        deliverBySms(context, {notification, user, venue}),
     ]);
     const failure = results.find(result => result.status === 'rejected');
     if (failure) {
@@ -43,10 +55,13 @@ export async function deliverNotification(context: ServerContext, {id}: {id: str
     }
 }
 
+/** Deletes the message afterwards, since it holds a non-member's email address and can hold an invitation code. */
 export async function deliverOutgoingEmail(context: ServerContext, {id}: {id: string}): Promise<void> {
-    const message = await getDocument(getOutgoingEmails(context).doc(id));
+    const reference = getOutgoingEmails(context).doc(id);
+    const message = await getDocument(reference);
     if (message) {
         const email = renderEmail(context.config, {to: message.to, content: message, reason: NON_MEMBER_REASON});
         await deliverOnce(context, message, 'email', () => context.emailSender.sendEmail(email));
+        await reference.delete();
     }
 }

@@ -1,5 +1,7 @@
+import type {Address} from '../../../src/entities/address';
 import {createWebLink} from '../../../src/entities/link';
 import type {MessageContent} from '../../../src/entities/notification';
+import {formatAddress} from '../../../src/utils/formatText';
 import type {ServerConfig} from '../core/context';
 
 const MAX_BODY_LENGTH = 240;
@@ -9,7 +11,12 @@ function truncateBody(body: string): string {
     return characters.length > MAX_BODY_LENGTH ? `${characters.slice(0, MAX_BODY_LENGTH).join('').trimEnd()}...` : body;
 }
 
-export function renderSms(config: ServerConfig, {title, body, route}: MessageContent): string {
-    const lines = [`Tableleaf: ${title}`, truncateBody(body), route && createWebLink(config.httpBaseUrl, route)];
+export function renderSms(config: ServerConfig, {title, body, route}: MessageContent, address?: Address): string {
+    const lines = [
+        `Tableleaf: ${title}`,
+        truncateBody(body),
+        address && formatAddress(address),
+        route && createWebLink(config.httpBaseUrl, route),
+    ];
     return lines.filter(Boolean).join('\n');
 }

@@ -12,7 +12,7 @@ type ChargeTerms = Pick<
 
 /**
  * Stores a pending charge for `obligationId`, which names what is owed, such as `deposit-<proposalId>-<termsVersion>`.
- * If the obligation already has a charge that has not failed, returns that one instead.
+ * If the obligation already has a charge that has neither failed nor been refunded in full, returns that one instead.
  *
  * A `savedCard` charge is sent to the gateway after the commit. For the others, pass the result to `openPaymentSession`.
  */
@@ -21,7 +21,7 @@ export async function addCharge(transaction: Transaction, obligationId: string, 
     for (let attempt = 1; ; attempt += 1) {
         const reference = getPayments(transaction).doc(`${obligationId}-${attempt}`);
         const existing = await transaction.get(reference);
-        if (existing?.status === 'failed') {
+        if (existing && (existing.status === 'failed' || existing.refundedCents === existing.amountCents)) {
             continue;
         }
         const charge: Payment = existing ?? {

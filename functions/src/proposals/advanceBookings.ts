@@ -1,11 +1,12 @@
 import {getProposalEventId, isPastCutoff, type Proposal} from '../../../src/entities/proposal';
 import {formatPrice} from '../../../src/utils/formatMoney';
+import {hasActiveMembership} from '../core/access';
 import {getEvents} from '../core/collections';
 import type {ServerContext} from '../core/context';
 import {processDocuments} from '../core/processDocuments';
 import {runTransaction} from '../core/runTransaction';
 import type {Transaction} from '../core/Transaction';
-import {closeBooking} from './cancellation';
+import {closeBooking, CLUB_CANCELLATION_NOTE} from './cancellation';
 import {getProposals} from './collections';
 import {expireInvitations} from './invitationStore';
 import {notifyParty, requireProposal, saveProposal} from './proposalStore';
@@ -31,11 +32,18 @@ async function storeLateTerms(transaction: Transaction, proposal: Proposal): Pro
 }
 
 async function advanceConfirmedBooking(transaction: Transaction, proposal: Proposal): Promise<void> {
-    if (proposal.settledAt === null) {
-        await settleBooking(transaction, proposal);
-    } else {
+    if (proposal.settledAt !== null) {
         await expireInvitations(transaction, proposal);
         saveProposal(transaction, {...proposal, guestListClosedAt: transaction.now});
+    } else if (await hasActiveMembership(transaction, proposal.chefId)) {
+        await settleBooking(transaction, proposal);
+    } else {
+        // A suspended chef cannot see the booking or its address, so the host is refunded and not charged.
+        await closeBooking(transaction, proposal, {
+            closedBy: 'chef',
+            closeReason: CLUB_CANCELLATION_NOTE,
+            retainedCents: 0,
+        });
     }
 }
 

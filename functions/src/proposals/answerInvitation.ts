@@ -4,6 +4,7 @@ import {getInviteeLabel, isInvitationOpen, occupiesSeat, type Invitation} from '
 import type {Payment} from '../../../src/entities/payment';
 import type {Proposal} from '../../../src/entities/proposal';
 import {formatCents} from '../../../src/utils/formatMoney';
+import {hasActiveMembership} from '../core/access';
 import {getEvents} from '../core/collections';
 import type {CallableHandler, ChargeHandler} from '../core/feature';
 import {addNotification} from '../core/notify';
@@ -16,7 +17,7 @@ import {getInvitationAllergies, getInvitations} from './collections';
 import {notifyInvitee} from './invitationDelivery';
 import {assertInvitationOpen, releaseSeat, runInvitationTransaction, saveInvitation} from './invitationStore';
 import {getChargeFields, refreshGuestPayments} from './ledger';
-import {assertStatus, notifyParty, requireProposal, saveProposal} from './proposalStore';
+import {assertChefActive, assertStatus, notifyParty, requireProposal, saveProposal} from './proposalStore';
 import {changeReservedSeats, issueBookingTicket, refundPriceDrop} from './seats';
 
 /** Turns the seat that `invitation` reserves into a ticket for `guestId`. */
@@ -38,7 +39,7 @@ async function seatGuest(
     await refundPriceDrop(transaction, proposal, ticket);
     const event = await transaction.require(getEvents(transaction).doc(invitation.eventId));
     addNotification(transaction, {
-        ...(await getEventMessageDetails(transaction, event)),
+        ...getEventMessageDetails(transaction, event),
         userId: guestId,
         topic: 'tickets',
         title: `You’re going to ${proposal.title}`,
@@ -88,6 +89,7 @@ export const acceptInvitation: CallableHandler<'acceptInvitation'> = async (cont
         assertRecipient(user, stored);
         assertStatus(proposal, 'accepted');
         assertInvitationOpen(stored, transaction.now);
+        await assertChefActive(transaction, proposal);
         const invitation = await bindInvitation(transaction, proposal, stored, user);
         const answer = {...input, guestId: user.id};
         if (invitation.isHostPaid) {
@@ -124,32 +126,52 @@ export const declineInvitation: CallableHandler<'declineInvitation'> = (context,
         return {};
     });
 
-/** Settlement expires open invitations in its own commit, so a share is either counted by it or refunded here. */
-export const handleShareCharge: ChargeHandler = async (transaction, charge) => {
-    const invitation = await transaction.require(getInvitations(transaction).doc(charge.subjectId));
-    const proposal = await requireProposal(transaction, invitation.proposalId);
-    const isOpen = isInvitationOpen(invitation);
-    if (charge.status !== 'succeeded') {
-        saveInvitation(transaction, {...invitation, isPaymentProcessing: isOpen && charge.status === 'processing'});
-        if (charge.status === 'failed' && invitation.isPaymentProcessing) {
-            await notifyInvitee(transaction, invitation, {
-                topic: 'tickets',
-                title: 'Your payment didn’t go through',
-                body: `The bank declined your share of ${proposal.title}. Try another card to keep your seat.`,
-            });
-        }
-    } else if (isOpen) {
-        const allergiesReference = getInvitationAllergies(transaction).doc(invitation.id);
-        const allergies = (await transaction.get(allergiesReference))?.allergies ?? NO_ALLERGIES;
-        transaction.delete(allergiesReference);
-        await seatGuest(transaction, proposal, invitation, {guestId: charge.payerId, allergies, charge});
-        saveProposal(transaction, await refreshGuestPayments(transaction, proposal, charge.id));
-    } else {
-        await addRefund(transaction, charge.id);
+async function recordUncapturedShare(transaction: Transaction, invitation: Invitation, charge: Payment): Promise<void> {
+    const isPaymentProcessing = isInvitationOpen(invitation) && charge.status === 'processing';
+    saveInvitation(transaction, {...invitation, isPaymentProcessing});
+    if (charge.status === 'failed' && invitation.isPaymentProcessing) {
         await notifyInvitee(transaction, invitation, {
             topic: 'tickets',
-            title: `We refunded ${formatCents(charge.amountCents)}`,
-            body: `Your payment cleared after your invitation to ${proposal.title} had closed.`,
+            title: 'Your payment didn’t go through',
+            body: `The bank declined your share of ${charge.description}. Try another card to keep your seat.`,
         });
+    }
+}
+
+async function seatPayingGuest(transaction: Transaction, invitation: Invitation, charge: Payment): Promise<void> {
+    const proposal = await requireProposal(transaction, invitation.proposalId);
+    const allergiesReference = getInvitationAllergies(transaction).doc(invitation.id);
+    const allergies = (await transaction.get(allergiesReference))?.allergies ?? NO_ALLERGIES;
+    transaction.delete(allergiesReference);
+    await seatGuest(transaction, proposal, invitation, {guestId: charge.payerId, allergies, charge});
+    saveProposal(transaction, await refreshGuestPayments(transaction, proposal, charge.id));
+}
+
+async function refundShare(transaction: Transaction, invitation: Invitation | null, charge: Payment): Promise<void> {
+    await addRefund(transaction, charge.id);
+    if (invitation) {
+        saveInvitation(transaction, {...invitation, isPaymentProcessing: false});
+    }
+    addNotification(transaction, {
+        userId: charge.payerId,
+        topic: 'tickets',
+        title: `We refunded ${formatCents(charge.amountCents)}`,
+        body: `Your seat at ${charge.description} was no longer available when your payment cleared.`,
+        route: invitation ? `invitation/${invitation.id}` : `payments/${charge.payerId}`,
+    });
+}
+
+/** Settlement expires open invitations in its own commit, so a share is either counted by it or refunded here. */
+export const handleShareCharge: ChargeHandler = async (transaction, charge) => {
+    // The invitation is missing if the host has deleted their account since the charge started.
+    const invitation = await transaction.get(getInvitations(transaction).doc(charge.subjectId));
+    if (charge.status !== 'succeeded') {
+        if (invitation) {
+            await recordUncapturedShare(transaction, invitation, charge);
+        }
+    } else if (invitation && isInvitationOpen(invitation) && (await hasActiveMembership(transaction, charge.chefId))) {
+        await seatPayingGuest(transaction, invitation, charge);
+    } else {
+        await refundShare(transaction, invitation, charge);
     }
 };

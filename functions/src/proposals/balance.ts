@@ -7,7 +7,7 @@ import type {CallableHandler, ChargeHandler} from '../core/feature';
 import type {Transaction} from '../core/Transaction';
 import {addCharge, openPaymentSession} from '../payments/charges';
 import {getChargeFields, readLedger, refundCharges} from './ledger';
-import {notifyParty, requireProposal, runProposalTransaction, saveProposal} from './proposalStore';
+import {assertChefActive, notifyParty, requireProposal, runProposalTransaction, saveProposal} from './proposalStore';
 
 /** A booking owes at most one balance at settlement and one on cancellation, so its status names the obligation. */
 function addBalanceCharge(transaction: Transaction, proposal: Proposal, method: Payment['method']): Promise<Payment> {
@@ -48,13 +48,20 @@ export async function settleHostBalance(
 }
 
 export const startBalancePayment: CallableHandler<'startBalancePayment'> = async (context, {proposalId}) => {
-    const charge = await runProposalTransaction(context, {proposalId, parties: ['host']}, (transaction, proposal) => {
-        if (proposal.balanceStatus !== 'due') {
-            const code = proposal.balanceStatus === 'processing' ? 'booking-payment-processing' : 'balance-not-due';
-            throw new AppError(code, `proposalId=${proposalId} has balanceStatus=${proposal.balanceStatus}`);
-        }
-        return addBalanceCharge(transaction, proposal, 'sheet');
-    });
+    const charge = await runProposalTransaction(
+        context,
+        {proposalId, parties: ['host']},
+        async (transaction, proposal) => {
+            if (proposal.balanceStatus !== 'due') {
+                const code = proposal.balanceStatus === 'processing' ? 'booking-payment-processing' : 'balance-not-due';
+                throw new AppError(code, `proposalId=${proposalId} has balanceStatus=${proposal.balanceStatus}`);
+            }
+            if (proposal.status === 'accepted' && transaction.now < proposal.startsAt) {
+                await assertChefActive(transaction, proposal);
+            }
+            return addBalanceCharge(transaction, proposal, 'sheet');
+        },
+    );
     return openPaymentSession(context, charge);
 };
 
@@ -86,7 +93,7 @@ function notifyBalancePaid(transaction: Transaction, proposal: Proposal, charge:
 export const handleBalanceCharge: ChargeHandler = async (transaction, charge) => {
     const proposal = await requireProposal(transaction, charge.subjectId);
     const {balanced, refundCents} = await refundOverpayment(transaction, proposal, charge.id);
-    if (getOutstandingCents(balanced) > 0) {
+    if (proposal.balanceStatus !== 'settled' && getOutstandingCents(balanced) > 0) {
         saveProposal(transaction, {...balanced, balanceStatus: charge.status === 'processing' ? 'processing' : 'due'});
         if (charge.status === 'failed' && proposal.balanceStatus === 'processing') {
             notifyBalanceDue(transaction, proposal, charge);

@@ -24,6 +24,9 @@ import {closeInvitation} from './invitationStore';
 import {assertStatus, notifyParty, runProposalTransaction} from './proposalStore';
 import {listActiveInvitations, listPaidTickets} from './seats';
 
+/** Members read a cancellation by the club as the chef's, with this note. */
+export const CLUB_CANCELLATION_NOTE = 'Cancelled by Tableleaf.';
+
 export function appendReason(text: string, reason: string): string {
     return reason ? `${text} “${reason}”` : text;
 }

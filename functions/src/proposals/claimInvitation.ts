@@ -46,7 +46,7 @@ export async function bindInvitation(
     if (attendee || user.id === proposal.chefId || invitations.some(({guestId}) => guestId === user.id)) {
         throw new AppError(
             'invitation-duplicate',
-            `userId=${user.id} already has a place at eventId=${invitation.eventId}`,
+            `userId=${user.id} already has a seat at eventId=${invitation.eventId}`,
         );
     }
     transaction.set(participantReference, {id: user.id});

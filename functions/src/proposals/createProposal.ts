@@ -16,6 +16,7 @@ import type {CallableHandler} from '../core/feature';
 import {consumeRateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/runTransaction';
 import type {Transaction} from '../core/Transaction';
+import {assertNoStreetAddress} from '../events/guards';
 import {getProposals} from './collections';
 import {attachMenu, sendOffer} from './offer';
 import {notifyParty, requireProposal, saveProposal} from './proposalStore';
@@ -50,6 +51,7 @@ function buildProposal(transaction: Transaction, input: NewProposal): Proposal {
     if (!isBookableTime(startsAt, now)) {
         throw new AppError('proposal-date-invalid', `startsAt=${startsAt} is not within a year after now=${now}`);
     }
+    assertNoStreetAddress([title, address.city], address);
     const eventId = getProposalEventId(id);
     transaction.set(getVenues(transaction).doc(eventId), {id: eventId, readerIds: [host.id], address});
     const proposal: Proposal = {

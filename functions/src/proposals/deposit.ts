@@ -6,6 +6,7 @@ import {formatDeadline} from '../../../src/utils/formatDate';
 import {formatCents} from '../../../src/utils/formatMoney';
 import {getFirstName} from '../../../src/utils/formatText';
 import {announceDinner} from '../community/announceDinner';
+import {hasActiveMembership} from '../core/access';
 import {getEvents, getUsers, getVenues} from '../core/collections';
 import type {CallableHandler, ChargeHandler} from '../core/feature';
 import {addNotification} from '../core/notify';
@@ -82,7 +83,7 @@ async function confirmBooking(transaction: Transaction, proposal: Proposal, char
 
     const amount = formatCents(charge.amountCents);
     addNotification(transaction, {
-        ...(await getEventMessageDetails(transaction, event)),
+        ...getEventMessageDetails(transaction, event),
         userId: hostId,
         topic: 'bookings',
         title: `${title} is confirmed`,
@@ -100,12 +101,16 @@ async function confirmBooking(transaction: Transaction, proposal: Proposal, char
 }
 
 /** Returns why a captured deposit cannot confirm the booking, in the host's words, or null if it can. */
-function findRefundReason(proposal: Proposal, charge: Payment, now: number): string | null {
+async function findRefundReason(transaction: Transaction, proposal: Proposal, charge: Payment): Promise<string | null> {
+    const {now} = transaction;
     if (proposal.status !== 'accepted' || now >= proposal.startsAt) {
         return 'the booking was cancelled';
     }
     if (proposal.depositPaid) {
         return 'the deposit was already paid';
+    }
+    if (!(await hasActiveMembership(transaction, proposal.chefId))) {
+        return 'the chef stopped taking bookings';
     }
     return needsLateTerms(proposal, now) || charge.amountCents !== proposal.depositCents ? 'the terms changed' : null;
 }
@@ -144,7 +149,7 @@ function recordUncapturedDeposit(transaction: Transaction, proposal: Proposal, c
 export const handleDepositCharge: ChargeHandler = async (transaction, charge) => {
     const proposal = await requireProposal(transaction, charge.subjectId);
     if (charge.status === 'succeeded') {
-        const refundReason = findRefundReason(proposal, charge, transaction.now);
+        const refundReason = await findRefundReason(transaction, proposal, charge);
         await (refundReason
             ? refundDeposit(transaction, proposal, charge, refundReason)
             : confirmBooking(transaction, proposal, charge));

@@ -3,9 +3,7 @@ import {getEventCutoff} from '../../../src/entities/event';
 import type {NotificationTopic} from '../../../src/entities/notification';
 import {getProposalEventId, isProposalClosed, type Party, type Proposal} from '../../../src/entities/proposal';
 import {DAY_MS} from '../../../src/entities/time';
-import {getAccessLevel} from '../../../src/entities/user';
-import {assertParty} from '../core/access';
-import {getUsers} from '../core/collections';
+import {assertParty, hasActiveMembership} from '../core/access';
 import type {CallerContext} from '../core/context';
 import {addNotification} from '../core/notify';
 import {runTransaction} from '../core/runTransaction';
@@ -71,10 +69,9 @@ export function assertNotStarted({id, startsAt}: Proposal, now: number): void {
     }
 }
 
-/** Keeps a host from committing to a chef who was suspended after making the offer. */
+/** Keeps a host or a guest from committing to, or paying, a chef who was suspended after making the offer. */
 export async function assertChefActive(transaction: Transaction, {chefId}: Proposal): Promise<void> {
-    const chef = await transaction.get(getUsers(transaction).doc(chefId));
-    if (!chef || getAccessLevel(chef) !== 'chef') {
+    if (!(await hasActiveMembership(transaction, chefId))) {
         throw new AppError('proposal-chef-unavailable', `chefId=${chefId} is not an active chef`);
     }
 }

@@ -5,6 +5,7 @@ import {formatPrice} from '../../../src/utils/formatMoney';
 import {formatArea, getFirstName} from '../../../src/utils/formatText';
 import {getEvents, getParticipants, getVenues} from '../core/collections';
 import type {CallableHandler} from '../core/feature';
+import {assertNoStreetAddress} from '../events/guards';
 import {appendReason} from './cancellation';
 import {
     assertChefActive,
@@ -91,6 +92,7 @@ export const changeBookingAddress: CallableHandler<'changeBookingAddress'> = (co
         if (proposal.depositPaid) {
             throw new AppError('booking-address-locked', `proposalId=${proposalId} has depositPaid=true`);
         }
+        assertNoStreetAddress([proposal.title, address.city], address);
         const area = {city: address.city, state: address.state};
         await transaction.update(getVenues(transaction).doc(getProposalEventId(proposalId)), {address});
         if (proposal.eventId) {

@@ -9,9 +9,8 @@ import {formatCents, formatPrice} from '../../../src/utils/formatMoney';
 import {getEvents, getTickets} from '../core/collections';
 import {addNotification} from '../core/notify';
 import type {Transaction} from '../core/Transaction';
-import {addRefund} from '../payments/refunds';
 import {changeSeats} from '../tickets/changeSeats';
-import {issueTicket} from '../tickets/issueTicket';
+import {discountTicket, issueTicket} from '../tickets/issueTicket';
 import {getInvitations} from './collections';
 
 export async function assertSeatsAvailable(
@@ -84,22 +83,18 @@ export function listActiveInvitations(transaction: Transaction, proposal: Propos
     );
 }
 
-/** Refunds what `ticket` cost above the booking's current price.  */
+/** Refunds what `ticket` cost above the booking's current price. */
 export async function refundPriceDrop(transaction: Transaction, proposal: Proposal, ticket: Ticket): Promise<void> {
     const amountCents = ticket.seats * proposal.pricePerSeatCents;
     const dropCents = getPriceDropCents(ticket.amountCents, amountCents);
-    if (!ticket.paymentId || dropCents === 0) {
+    if (dropCents === 0) {
         return;
     }
-    const refundCents = await addRefund(transaction, ticket.paymentId, dropCents);
-    await transaction.update(getTickets(transaction).doc(ticket.id), {amountCents});
+    const refundCents = await discountTicket(transaction, ticket, dropCents);
     const invitationReference = getInvitations(transaction).doc(ticket.id);
     if (await transaction.get(invitationReference)) {
         await transaction.update(invitationReference, {paidCents: amountCents});
     }
-    const eventReference = getEvents(transaction).doc(ticket.eventId);
-    const {ticketSalesCents} = await transaction.require(eventReference);
-    await transaction.update(eventReference, {ticketSalesCents: Math.max(0, ticketSalesCents - refundCents)});
     addNotification(transaction, {
         userId: ticket.buyerId,
         topic: 'tickets',

@@ -1,5 +1,5 @@
 import {AppError} from '../../../src/entities/errors';
-import {getEventCutoff, getEventEnd} from '../../../src/entities/event';
+import {getEventEnd, isVenueRevealed} from '../../../src/entities/event';
 import {getDocument, requireDocument} from '../core/collection';
 import {getAttendees, getEvents, getVenues} from '../core/collections';
 import type {CallableHandler} from '../core/feature';
@@ -16,8 +16,6 @@ export const getVenue: CallableHandler<'getVenue'> = async (context, {eventId}) 
     if (!isOrganizer && !attendee) {
         throw new AppError('ticket-required', `userId=${userId} has no paid ticket to eventId=${eventId}`);
     }
-    const now = context.clock.now();
-    const expiresAt = getEventEnd(event);
-    const isRevealed = event.status === 'published' && now >= getEventCutoff(event.startsAt) && now < expiresAt;
-    return {address: isOrganizer || isRevealed ? venue.address : null, isOrganizer, expiresAt};
+    const address = isOrganizer || isVenueRevealed(event, context.clock.now()) ? venue.address : null;
+    return {address, isOrganizer, expiresAt: getEventEnd(event)};
 };

@@ -61,3 +61,13 @@ export async function revokeTicket(transaction: Transaction, ticketId: string): 
     transaction.set(ticketReference, {...ticket, status: 'refunded'});
     return ticket.paymentId ? addRefund(transaction, ticket.paymentId) : 0;
 }
+
+/** Refunds up to `maxCents` of a paid ticket, which keeps its seats. Returns the refunded cents. */
+export async function discountTicket(transaction: Transaction, ticket: Ticket, maxCents: number): Promise<number> {
+    const refundCents = ticket.paymentId ? await addRefund(transaction, ticket.paymentId, maxCents) : 0;
+    await transaction.update(getTickets(transaction).doc(ticket.id), {amountCents: ticket.amountCents - refundCents});
+    await changeSeats(transaction, ticket.eventId, ({ticketSalesCents}) => ({
+        ticketSalesCents: ticketSalesCents - refundCents,
+    }));
+    return refundCents;
+}

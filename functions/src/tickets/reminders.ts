@@ -25,13 +25,14 @@ export function scheduleNextReminder(
     }
 }
 
-/** A run that is late for both reminders sends only the later one, which also holds the address. */
-async function addReminderNotification(transaction: Transaction, event: DinnerEvent, userId: string): Promise<void> {
-    const {details, calendarEntry} = await getEventMessageDetails(transaction, event);
+/** A run that is late for both reminders sends only the later one, whose email and SMS also give the address. */
+function addReminderNotification(transaction: Transaction, event: DinnerEvent, userId: string): void {
+    const {details, calendarEntry, venueEventId} = getEventMessageDetails(transaction, event);
     const content = {
         userId,
         topic: 'reminders',
         details,
+        venueEventId,
         route: `event/${event.id}`,
         actionLabel: 'Get directions',
     } as const;
@@ -39,7 +40,7 @@ async function addReminderNotification(transaction: Transaction, event: DinnerEv
         addNotification(transaction, {
             ...content,
             title: `Here’s the address for ${event.title}`,
-            body: `Dinner is at ${calendarEntry?.location} on ${formatDeadline(event.startsAt)}.`,
+            body: `Dinner is on ${formatDeadline(event.startsAt)}. The address and directions are ready.`,
             calendarEntry,
         });
         return;
@@ -48,7 +49,7 @@ async function addReminderNotification(transaction: Transaction, event: DinnerEv
     addNotification(transaction, {
         ...content,
         title: `${event.title} is ${day}`,
-        body: `See you at ${formatTime(event.startsAt)}, at ${calendarEntry?.location}.`,
+        body: `See you at ${formatTime(event.startsAt)}.`,
     });
 }
 
@@ -68,7 +69,7 @@ async function sendReminder(transaction: Transaction, reminderId: string): Promi
     }
     // The dinner may have been moved since the reminder was stored.
     if (transaction.now >= getEventCutoff(event.startsAt)) {
-        await addReminderNotification(transaction, event, reminder.userId);
+        addReminderNotification(transaction, event, reminder.userId);
     }
     scheduleNextReminder(transaction, event, reminder.userId);
 }

@@ -27,14 +27,14 @@ export function describeAllergies(ticket: Ticket, event: DinnerEvent): string {
 }
 
 /** Confirms a paid ticket to its buyer and reports the sale to the chef. */
-export async function notifyOfPurchase(transaction: Transaction, ticket: Ticket, event: DinnerEvent): Promise<void> {
-    const {details, calendarEntry} = await getEventMessageDetails(transaction, event);
+export function notifyOfPurchase(transaction: Transaction, ticket: Ticket, event: DinnerEvent): void {
+    const {details, calendarEntry, venueEventId} = getEventMessageDetails(transaction, event);
     const cutoff = getEventCutoff(event.startsAt);
     const seats = formatCount(ticket.seats, 'seat');
     const terms =
         transaction.now < cutoff
             ? `We’ll send the address on ${formatDeadline(cutoff)}. You can get a full refund until then.`
-            : `Dinner is at ${calendarEntry?.location}.`;
+            : 'The address is on your ticket.';
     addNotification(transaction, {
         userId: ticket.buyerId,
         topic: 'tickets',
@@ -50,6 +50,7 @@ export async function notifyOfPurchase(transaction: Transaction, ticket: Ticket,
             {label: 'Paid', value: formatCents(ticket.amountCents)},
         ],
         calendarEntry,
+        venueEventId,
     });
     notifyChef(transaction, event, {
         title: ticket.friendName

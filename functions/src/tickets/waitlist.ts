@@ -1,6 +1,5 @@
 import {AppError} from '../../../src/entities/errors';
-import {getAvailableSeatCount} from '../../../src/entities/event';
-import {isOpenForTickets} from '../../../src/entities/ticket';
+import {getAvailableSeatCount, isInSalesPeriod} from '../../../src/entities/event';
 import {HOUR_MS} from '../../../src/entities/time';
 import {formatDeadline} from '../../../src/utils/formatDate';
 import {formatCount} from '../../../src/utils/formatText';
@@ -38,12 +37,12 @@ async function notifyWaitlist(transaction: Transaction, eventId: string): Promis
     if (!waitlist?.isAwaitingSeats || waitlist.notifiableAt > now) {
         return;
     }
-    if (!event || !isOpenForTickets(event, now)) {
+    if (!event || !isInSalesPeriod(event, now)) {
         transaction.delete(reference);
         return;
     }
     const availableSeatCount = getAvailableSeatCount(event, now);
-    if (availableSeatCount === 0) {
+    if (availableSeatCount === 0 || event.isChefSuspended) {
         return;
     }
     const members = await transaction.list(

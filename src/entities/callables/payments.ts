@@ -9,6 +9,7 @@ export const paymentsCallables = defineCallables({
     confirmPayment: {access: 'member', input: paymentReferenceSchema, output: paymentSchema},
     cancelPayment: {access: 'member', input: paymentReferenceSchema, output: paymentSchema},
     getSavedCard: {access: 'member', input: emptySchema, output: z.object({card: cardSchema.nullable()})},
+    removeSavedCard: {access: 'member', input: emptySchema, output: emptySchema},
     startCardSetup: {
         access: 'member',
         input: z.object({setupId: clientIdSchema}),

@@ -19,6 +19,7 @@ export const commonErrors = defineErrors({
     'image-too-large': 'That photo is too large. Choose a smaller one.',
     'payments-unavailable': 'Payments aren’t available yet. You haven’t been charged.',
     'payment-declined': 'Your card was declined. You haven’t been charged.',
+    'saved-card-in-use': ({title}) => `This card is still needed for ${title}. You can replace it instead.`,
     'payment-unconfirmed':
         'We’re still confirming your payment. Don’t pay again. We’ll let you know as soon as it’s done.',
     'seats-unavailable': ({availableSeatCount}) => {

@@ -17,6 +17,7 @@ const ORDER_STATUS_MESSAGES: Record<string, string> = {
 };
 
 export const mealPrepErrors = defineErrors({
+    'meal-chef-unavailable': 'This chef isn’t cooking right now, so we can’t take this payment.',
     'meal-plan-closed': 'This plan isn’t taking new subscribers.',
     'meal-plan-own': 'You can’t subscribe to your own plan.',
     'meal-plan-terms-changed': 'The chef just changed this plan. Review the new terms and try again.',

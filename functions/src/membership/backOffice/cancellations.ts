@@ -6,14 +6,12 @@ import {cancelDinner} from '../../events/cancelDinner';
 import {endSubscription} from '../../mealPrep/cancellation';
 import {getSubscriptions} from '../../mealPrep/collections';
 import {declineSubscription} from '../../mealPrep/pendingRequests';
-import {cancelBooking} from '../../proposals/cancellation';
+import {cancelBooking, CLUB_CANCELLATION_NOTE} from '../../proposals/cancellation';
 import {getProposals} from '../../proposals/collections';
 import {declineProposal} from '../../proposals/respond';
 import {recordAction, type OperatorContext} from './auditLog';
 
 // A suspended member cannot cancel anything, so staff run the chef's own handlers, which refund everyone in full.
-
-const NOTE_TO_MEMBERS = 'Cancelled by Tableleaf.';
 
 async function createChefContext(context: OperatorContext, chefId: string): Promise<CallerContext> {
     return {...context, ipAddress: '', user: await requireDocument(getUsers(context).doc(chefId))};
@@ -26,7 +24,7 @@ export async function cancelPublicDinner(context: OperatorContext, eventId: stri
     );
     await cancelDinner(await createChefContext(context, chefId), {
         eventId,
-        reason: NOTE_TO_MEMBERS,
+        reason: CLUB_CANCELLATION_NOTE,
         expectedRefundCents: sumAmountCents(tickets),
     });
     await recordAction(context, {action: 'dinner.cancel', subjectId: eventId, userId: chefId, reason});
@@ -36,9 +34,9 @@ export async function cancelPrivateDinner(context: OperatorContext, proposalId: 
     const {chefId, hostId, status} = await requireDocument(getProposals(context).doc(proposalId));
     const chefContext = await createChefContext(context, chefId);
     if (status === 'accepted') {
-        await cancelBooking(chefContext, {proposalId, reason: NOTE_TO_MEMBERS, expectedRetainedCents: 0});
+        await cancelBooking(chefContext, {proposalId, reason: CLUB_CANCELLATION_NOTE, expectedRetainedCents: 0});
     } else {
-        await declineProposal(chefContext, {proposalId, reason: NOTE_TO_MEMBERS});
+        await declineProposal(chefContext, {proposalId, reason: CLUB_CANCELLATION_NOTE});
     }
     await recordAction(context, {action: 'booking.cancel', subjectId: proposalId, userId: hostId, reason});
 }
@@ -46,6 +44,6 @@ export async function cancelPrivateDinner(context: OperatorContext, proposalId: 
 export async function cancelMealPrep(context: OperatorContext, subscriptionId: string, reason: string): Promise<void> {
     const {chefId, guestId, status} = await requireDocument(getSubscriptions(context).doc(subscriptionId));
     const closeSubscription = status === 'pending' ? declineSubscription : endSubscription;
-    await closeSubscription(await createChefContext(context, chefId), {subscriptionId, note: NOTE_TO_MEMBERS});
+    await closeSubscription(await createChefContext(context, chefId), {subscriptionId, note: CLUB_CANCELLATION_NOTE});
     await recordAction(context, {action: 'subscription.cancel', subjectId: subscriptionId, userId: guestId, reason});
 }

@@ -1,7 +1,6 @@
 import {AppError} from '../../../../src/entities/errors';
 import {getNetCents, type Payment} from '../../../../src/entities/payment';
-import {isProposalClosed} from '../../../../src/entities/proposal';
-import type {Ticket} from '../../../../src/entities/ticket';
+import type {Proposal} from '../../../../src/entities/proposal';
 import {toClubTime} from '../../../../src/entities/time';
 import {formatCents} from '../../../../src/utils/formatMoney';
 import {listDocuments, requireDocument} from '../../core/collection';
@@ -12,9 +11,10 @@ import {processDocuments} from '../../core/processDocuments';
 import type {Transaction} from '../../core/Transaction';
 import {getMealPrepOrders} from '../../mealPrep/collections';
 import {addRefund} from '../../payments/refunds';
-import {handleProposalTicketRefund} from '../../proposals/eventHooks';
-import {requireProposal} from '../../proposals/proposalStore';
-import {revokeTicket} from '../../tickets/issueTicket';
+import {readLedger} from '../../proposals/ledger';
+import {requireProposal, saveProposal} from '../../proposals/proposalStore';
+import {discountTicket} from '../../tickets/issueTicket';
+import {listTicketAndFriendTickets, refundTickets} from '../../tickets/ticketRefunds';
 import {runAudited, type OperatorContext} from './auditLog';
 
 /** Returns declined charges, newest first. A payment sheet that the member closed is not a failure. */
@@ -44,32 +44,59 @@ export function listMemberPayments(context: ServerContext, userId: string, maxCo
     );
 }
 
-async function refundTicket(transaction: Transaction, ticket: Ticket): Promise<void> {
-    await revokeTicket(transaction, ticket.id);
-    const event = await transaction.require(getEvents(transaction).doc(ticket.eventId));
-    if (event.proposalId) {
-        await handleProposalTicketRefund(transaction, event, ticket);
-    }
-}
-
-/** Settlement charges the host whatever the booking lacks, so it would collect an earlier refund again. */
-async function assertNotAwaitingSettlement(transaction: Transaction, charge: Payment): Promise<void> {
-    const proposalId = (await transaction.get(getEvents(transaction).doc(charge.groupId)))?.proposalId;
-    const proposal = proposalId ? await requireProposal(transaction, proposalId) : null;
-    if (proposal && !isProposalClosed(proposal) && proposal.balanceStatus !== 'settled') {
+/**
+ * The host is charged whatever an unsettled booking lacks, so they would pay for the refund. That is intended only for
+ * a seat that is freed before settlement.
+ */
+function assertNotChargedToHost({id, balanceStatus}: Proposal, charge: Payment, freesSeats: boolean): void {
+    if (balanceStatus !== 'settled' && !(freesSeats && balanceStatus === 'upcoming')) {
         throw new AppError(
             'back-office-conflict',
-            `paymentId=${charge.id} belongs to proposalId=${proposal.id}, which is not settled; cancel the booking or refund after settlement`,
+            `paymentId=${charge.id} belongs to proposalId=${id}, which is not settled; cancel the booking or refund after settlement`,
         );
     }
 }
 
-async function refundAmount(transaction: Transaction, charge: Payment, amountCents: number): Promise<void> {
-    await assertNotAwaitingSettlement(transaction, charge);
-    await addRefund(transaction, charge.id, amountCents);
-    if (charge.purpose === 'mealOrder' && amountCents === getNetCents(charge)) {
+async function refundMealOrderCharge(
+    transaction: Transaction,
+    charge: Payment,
+    amountCents: number,
+): Promise<RefundResult> {
+    if (amountCents === getNetCents(charge)) {
         await transaction.update(getMealPrepOrders(transaction).doc(charge.subjectId), {paymentStatus: 'refunded'});
     }
+    return {refundedCents: await addRefund(transaction, charge.id, amountCents), freedSeatCount: 0};
+}
+
+async function refundDinnerCharge(
+    transaction: Transaction,
+    charge: Payment,
+    amountCents: number,
+): Promise<RefundResult> {
+    const event = await transaction.require(getEvents(transaction).doc(charge.groupId));
+    const proposal = event.proposalId ? await requireProposal(transaction, event.proposalId) : null;
+    const [ticket] = await transaction.list(
+        getTickets(transaction).where('paymentId', '==', charge.id).where('status', '==', 'paid').limit(1),
+    );
+    const freesSeats = ticket !== undefined && amountCents === getNetCents(charge);
+    if (proposal) {
+        assertNotChargedToHost(proposal, charge, freesSeats);
+    }
+    if (freesSeats) {
+        const tickets = await listTicketAndFriendTickets(transaction, ticket);
+        return {
+            refundedCents: await refundTickets(transaction, event, tickets),
+            freedSeatCount: tickets.reduce((sum, {seats}) => sum + seats, 0),
+        };
+    }
+    const refundedCents = await (ticket
+        ? discountTicket(transaction, ticket, amountCents)
+        : addRefund(transaction, charge.id, amountCents));
+    if (proposal) {
+        const {guestPaymentsCents, hostPaymentsCents} = await readLedger(transaction, proposal);
+        saveProposal(transaction, {...proposal, guestPaymentsCents, hostPaymentsCents});
+    }
+    return {refundedCents, freedSeatCount: 0};
 }
 
 export interface RefundResult {
@@ -79,7 +106,7 @@ export interface RefundResult {
 
 /**
  * Stores a pending refund of `amountCents`, by default all that is left of the charge. Refunding all of a ticket's
- * payment also revokes the ticket. Only the audit log holds `reason`.
+ * payment also revokes the ticket, and those of the member's friends. Only the audit log holds `reason`.
  */
 export async function refundPayment(
     context: OperatorContext,
@@ -98,23 +125,18 @@ export async function refundPayment(
                 `Cannot refund amountCents=${refundedCents}: paymentId=${paymentId} has refundableCents=${refundableCents}`,
             );
         }
-        const [ticket] = await transaction.list(
-            getTickets(transaction).where('paymentId', '==', paymentId).where('status', '==', 'paid').limit(1),
-        );
-        const revokedTicket = refundedCents === refundableCents ? ticket : undefined;
-        await (revokedTicket
-            ? refundTicket(transaction, revokedTicket)
-            : refundAmount(transaction, charge, refundedCents));
+        const refundCharge = charge.purpose === 'mealOrder' ? refundMealOrderCharge : refundDinnerCharge;
+        const result = await refundCharge(transaction, charge, refundedCents);
         if (await transaction.get(getUsers(transaction).doc(userId))) {
             addNotification(transaction, {
                 userId,
                 topic: 'account',
-                title: `We refunded ${formatCents(refundedCents)}`,
-                body: `Your refund for ${charge.description} is on its way to your card.${revokedTicket ? ' Your ticket is cancelled.' : ''}`,
+                title: `We refunded ${formatCents(result.refundedCents)}`,
+                body: `Your refund for ${charge.description} is on its way to your card.${result.freedSeatCount > 0 ? ' Your ticket is cancelled.' : ''}`,
                 route: `payments/${userId}`,
             });
         }
-        return {refundedCents, freedSeatCount: revokedTicket?.seats ?? 0};
+        return result;
     });
 }
 
