@@ -70,6 +70,11 @@
             .row > div {
                 flex: 1;
             }
+            .switches {
+                display: grid;
+                grid-template-columns: 1fr 1fr;
+                gap: 6px;
+            }
             .inbox {
                 max-height: 560px;
                 overflow-y: auto;

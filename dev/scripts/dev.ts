@@ -14,13 +14,14 @@ runScript(async addCleanup => {
     const ports = getPorts(portOffset);
     await assertPortsFree(ports);
     console.log('Starting the emulators and building the preview. The first run takes about a minute.');
-    await startEmulators(portOffset, addCleanup);
-    const [previewUrl] = await Promise.all([startMetro(ports.metro, addCleanup), seedClub(portOffset)]);
-    addCleanup(startJobTimer(portOffset));
 
     const functionsBuild = await createBuildContext(createDevBuildOptions(portOffset));
     addCleanup(() => functionsBuild.dispose());
     await functionsBuild.watch();
+
+    await startEmulators(portOffset, addCleanup);
+    const [previewUrl] = await Promise.all([startMetro(ports.metro, addCleanup), seedClub(portOffset)]);
+    addCleanup(startJobTimer(portOffset));
 
     console.log(`\nTableleaf is running: ${previewUrl}/${portOffset ? `?portOffset=${portOffset}` : ''}`);
     console.log(`Server log: ${getEmulatorLogPath(portOffset)}\n`);

@@ -31,7 +31,7 @@ export function DeviceSwitches({device, children}: {device: FakeDevice; children
     return (
         <section>
             <h2>Device</h2>
-            <div className="row">
+            <div className="switches">
                 <Switch
                     label="Offline"
                     isOn={!isOnline}
