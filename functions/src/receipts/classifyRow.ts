@@ -1,86 +1,103 @@
-import type {ReceiptLineItem} from '../../../src/entities/receipt';
+import {findTrailingAmount, joinPatterns} from './amounts';
+import {cleanName} from './cleanName';
+import {splitAtQuantity, type Quantity} from './quantities';
 
-export interface Quantity extends Pick<ReceiptLineItem, 'quantity' | 'unit'> {
-    /** What the quantity costs at its printed unit price, if that was readable. */
-    expectedCents: number | null;
+export interface ItemRow {
+    kind: 'item';
+    /** Any part may be on a row of its own. `name` is empty if the row has none. */
+    name: string;
+    cents: number | null;
+    quantity: Quantity | null;
+    /** True if the row prints the regular price before the price paid, as Safeway's do. */
+    hasRegularPrice: boolean;
 }
 
 export type ReceiptRow =
-    | {kind: 'subtotal' | 'total'; cents: number | null}
-    | {kind: 'discount'; name: string; cents: number | null}
-    | {kind: 'ignored'}
-    /** Any part may be on a row of its own. `name` is empty if the row has none. */
-    | {kind: 'item'; name: string; cents: number | null; quantity: Quantity | null};
+    | ItemRow
+    | {kind: 'subtotal' | 'tax'; cents: number | null}
+    | {kind: 'total'; cents: number | null; taxCents: number | null}
+    /** A `discount` is subtracted from a price. A `saving` usually states what a price already allows for. */
+    | {kind: 'discount' | 'saving'; name: string; cents: number}
+    | {kind: 'regularPrice' | 'tender' | 'ignored'};
 
-/** An amount that ends a row, followed only by a minus sign and tax flags. OCR often reads the flag O as 0. */
-const AMOUNT_PATTERN =
-    /(-\s?)?\$?\s?(\d{1,4}|(?<=^|[\s$]))(?:\s?[.,]\s?|(?<=\s\d{1,2})\s(?=\d\d\s?[A-Z]\W*$))(\d{2})\s?(-)?(?:\s?[A-Z*]{1,2}|\s?[0-8]){0,2}\s?(-)?[\s.:,'|]*$/i;
-const WEIGHT_PATTERN =
-    /(\d*[.,]\s?\d{1,3}|\d+)\s?([l1I]bs?|oz|kg)\.?\s?(?:@|at\b|[a0e8]?\s?(?=1\s?[l1I]b\s?\/|\$?\d*\.\d\d\s?\/))(.*)/i;
-const COUNT_PATTERN = /(?<![\d.])(\d{1,2})\s?(?:ea)?\s?(?:@|at(?=[\s\d])|x(?=\s\$?\d*\.\d\d))(.*)/i;
-/** "0.49", or "2 for 5.00" and "2/5.00". */
-const UNIT_PRICE_PATTERN =
-    /(?:(\d{1,2})\s?(?:for|\/)\s?)?\$?(\d*)[.,]\s?(\d{2})(?:\s?\/?\s?(?:[l1I]b|oz|kg|each|ea))?/i;
+/** OCR confuses T, I, l and 1, and O and 0. */
+const SUBTOTAL_PATTERN = /s[uo]b\s?-?[t1i][o0]?[t1i]a|net\s?sales/i;
+const TOTAL_LABEL = /^\W*(grand|order)?\s?([t1i][o0][t1i]a[l1i]?|tl|balance|bal|amount\s?due)/;
+const TOTAL_PATTERN = joinPatterns(TOTAL_LABEL, /(\s?(due|sale|purchase))?/, /[^a-z]*$/);
+/** "**** TAX .93 BAL 45.44" */
+const TAX_AND_BALANCE_PATTERN = /^\W*tax(?<tax>[\s\d.,]+)bal/i;
+const TAX_PATTERNS = [
+    // "SALES TAX", "RI TAX", "TAX1", but not "TAXABLE".
+    /^\W*(sales|state|total|no|[a-z]{2}\s)?\s?tax(?![a-z]{3})/i,
+    // "COUNTY TAX 0.27" and "A 8.50% TAX".
+    /\btax\s?[\d$]|%.*tax/i,
+    // A rate in a row without a word: "4.350% 0.76".
+    /^(?!.*[a-z]{4}).*\.\d+\s?%/i,
+];
+const TENDER_PATTERN = /\b(cash|change|visa|mastercard|amex|discover|debit|credit|ebt|tend|tender)\b/i;
+const REGULAR_PRICE_PATTERN = /\breg(ular)?\.?\s?price/i;
+const PRICE_NOTE_PATTERN = /you\s?saved|total\s?savings|you\s?pay|\bwas\s?\$?\d/i;
+const CONTAINER_PATTERN = /\b(tare|bottle\s?dep\w*|deposit|crv)\b/i;
+/** The end of "1.08 lb @ 1.99 /lb TARE = .01". */
+const TRAILING_TARE_PATTERN = /(?<=\d\.\d\d.*)tare\s?[=:\d.].*/i;
+const DATE_PATTERN = /\b\d\d([/-])\d\d\1\d\d/;
+const SAVING_PATTERN = /savings?(?![a-z])|\becpn/i;
+const DISCOUNT_PATTERN = /\b(coupon|cpn|discount|promo)\b/i;
+/** "2@ CHOCOLATE MILK", perhaps after a product code. */
+const LEADING_COUNT_PATTERN = /(?<=^|^\d+\s)(?<count>[1-9]\d?)\s?@\s?(?=[a-z]{2})/i;
 
-const SUBTOTAL_PATTERN = /s[uo]b\s?-?[t1i][o0]?[t1i]a|net sales/i;
-const TOTAL_PATTERN =
-    /^\W*(grand |order )?([t1][o0][t1]a[l1i]|balance|bal\b|amount due)(\s?(due|sale|purchase))?\W*\$?\s?[\d.,\s]*$/i;
-const NOT_ITEM_PATTERN =
-    /^\W*(sales |state |ma |ri )?tax(?![a-z]{3})|\btax\s?[\d$]|\.\d+\s?%|\b(cash|change|visa|mastercard|amex|discover|debit|credit|ebt|tend|tender|you saved|total savings|reg(ular)?\.? price|price you pay|was(?=\s?\$?\d)|tare|bottle dep\w*|deposit|crv)\b/i;
-const DISCOUNT_PATTERN = /\b(coupon|cpn|discount|savings?|promo)\b/i;
-
-function toCents(dollars: string | undefined, cents: string | undefined): number {
-    return Number(dollars || 0) * 100 + Number(cents);
-}
-
-/** Splits a row at its "2.51 lb @ 1.44" or "2 @ 1.99". Returns the text before it and after its unit price. */
-function splitAtQuantity(text: string): {before: string; quantity: Quantity; after: string} | null {
-    const weight = WEIGHT_PATTERN.exec(text);
-    const match = weight ?? COUNT_PATTERN.exec(text);
-    const amount = Number(match?.[1]?.replace(',', '.').replace(' ', ''));
-    const priceText = match?.[match.length - 1]?.replace(/^\s?1\s?[l1I]b\s?\//i, '') ?? '';
-    const price = UNIT_PRICE_PATTERN.exec(priceText);
-    if (!match || !price || !(amount > 0)) {
-        return null;
-    }
-    const weightUnit = weight?.[2]?.toLowerCase();
-    const unit = weightUnit === 'oz' || weightUnit === 'kg' ? weightUnit : 'lb';
-    const expectedCents = Math.round((amount * toCents(price[2], price[3])) / Number(price[1] ?? 1));
-    return {
-        before: text.slice(0, match.index),
-        quantity: {quantity: amount, unit: weight ? unit : 'each', expectedCents},
-        after: priceText.slice(price.index + price[0].length),
-    };
-}
-
-/** Removes product codes, the flags around them, and stray marks. Returns "" if no word is left. */
-function cleanName(text: string): string {
-    const name = text
-        .trim()
-        .replace(/^\W*(?:[A-Z]\s?)?\d{4,}\s*(?=[A-Z]|\d+\D)/i, '')
-        .replace(/\s*\d{4,}(\s[A-Z])?$|\s*\d[\dO]{7,}.{0,6}$/, '')
-        .replace(/^\W*(WT\s)?|[\s.*$:-]+$/g, '')
-        .replace(/(?<=[A-Z])0(?=[A-Z]|\s[A-Z]|$)/g, 'O')
-        .replace(/\s+/g, ' ');
-    return /[a-z]{2}/i.test(name) ? name : '';
-}
-
-export function classifyRow(text: string): ReceiptRow {
-    const split = splitAtQuantity(text);
-    const amount = AMOUNT_PATTERN.exec(split?.after ?? text);
-    const cents = amount && toCents(amount[2], amount[3]);
+function classifyNonItemRow(text: string): ReceiptRow | null {
+    const cents = findTrailingAmount(text)?.cents ?? null;
+    const taxText = TAX_AND_BALANCE_PATTERN.exec(text)?.groups?.tax;
     if (SUBTOTAL_PATTERN.test(text)) {
         return {kind: 'subtotal', cents};
     }
-    if (TOTAL_PATTERN.test(text)) {
-        return {kind: 'total', cents};
+    if (taxText || TOTAL_PATTERN.test(text)) {
+        return {kind: 'total', cents, taxCents: findTrailingAmount(taxText ?? '')?.cents ?? null};
     }
-    if (NOT_ITEM_PATTERN.test(text)) {
-        return {kind: 'ignored'};
+    if (TAX_PATTERNS.some(pattern => pattern.test(text))) {
+        return {kind: 'tax', cents};
     }
-    const name = cleanName(split?.before ?? text.slice(0, amount?.index));
-    if (amount && (amount[1] || amount[4] || amount[5] || DISCOUNT_PATTERN.test(text))) {
-        return {kind: 'discount', name, cents};
+    if (TENDER_PATTERN.test(text)) {
+        return {kind: 'tender'};
     }
-    return {kind: 'item', name, cents, quantity: split?.quantity ?? null};
+    if (REGULAR_PRICE_PATTERN.test(text)) {
+        return {kind: 'regularPrice'};
+    }
+    return [PRICE_NOTE_PATTERN, CONTAINER_PATTERN, DATE_PATTERN].some(pattern => pattern.test(text))
+        ? {kind: 'ignored'}
+        : null;
+}
+
+function classifyItemRow(text: string): ReceiptRow {
+    const count = LEADING_COUNT_PATTERN.exec(text)?.groups?.count;
+    const rest = text.replace(LEADING_COUNT_PATTERN, '');
+    const split = splitAtQuantity(rest);
+    const amount = findTrailingAmount(split?.after ?? rest);
+    const description = split?.before ?? amount?.before ?? rest;
+    const regularPrice = amount && findTrailingAmount(description);
+    const hasRegularPrice = regularPrice !== null && !regularPrice.hasTaxFlag;
+    const name = cleanName(hasRegularPrice ? regularPrice.before : description);
+
+    if (amount && (amount.isNegative || DISCOUNT_PATTERN.test(text))) {
+        return {kind: 'discount', name, cents: amount.cents};
+    }
+    if (SAVING_PATTERN.test(text)) {
+        return amount ? {kind: 'saving', name, cents: amount.cents} : {kind: 'ignored'};
+    }
+    const quantity: Quantity | undefined = count
+        ? {quantity: Number(count), unit: 'each', expectedCents: amount?.cents ?? null}
+        : split?.quantity;
+    return {
+        kind: 'item',
+        name,
+        cents: amount?.cents ?? null,
+        quantity: quantity && quantity.quantity > 0 ? quantity : null,
+        hasRegularPrice,
+    };
+}
+
+export function classifyRow(rowText: string): ReceiptRow {
+    const text = rowText.replace(TRAILING_TARE_PATTERN, '');
+    return classifyNonItemRow(text) ?? classifyItemRow(text);
 }

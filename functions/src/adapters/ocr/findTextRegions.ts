@@ -10,6 +10,9 @@ const MIN_ELONGATION = 5;
 /** As a multiple of the core's height. */
 const MAX_FRAGMENT_GAP = 1.3;
 
+/** The length of one straight piece of a curve, as a multiple of the core's thickness. */
+const CURVE_STEP = 3;
+
 type Point = [x: number, y: number];
 
 interface TextRun {
@@ -19,7 +22,7 @@ interface TextRun {
 
 /** Returns the pixels of each 4-connected blob whose probability exceeds the threshold. */
 function findBlobs(probabilities: Float32Array, width: number): Point[][] {
-    const isUnvisitedText = Uint8Array.from(probabilities, probability => Number(probability > TEXT_THRESHOLD));
+    const isUnvisitedText = new Uint8Array(probabilities.map(probability => Number(probability > TEXT_THRESHOLD)));
     const blobs: Point[][] = [];
     for (let start = isUnvisitedText.indexOf(1); start >= 0; start = isUnvisitedText.indexOf(1, start)) {
         const indexes = [start];
@@ -65,7 +68,7 @@ function encloseBlob(blob: Point[], angle: number): TextRegion {
     };
     const along = getExtent(Math.cos(angle), Math.sin(angle));
     const across = getExtent(-Math.sin(angle), Math.cos(angle));
-    const region = {x: 0, y: 0, length: along.size, height: across.size, angle};
+    const region = {x: 0, y: 0, length: along.size, height: across.size, angle, curve: []};
     return {...region, ...getRegionPoint(region, along.center, across.center)};
 }
 
@@ -74,6 +77,33 @@ function getMeanAngle(regions: TextRegion[], getWeight: (region: TextRegion) => 
     const sumComponents = (component: (angle: number) => number): number =>
         regions.reduce((sum, region) => sum + getWeight(region) * component(2 * region.angle), 0);
     return Math.atan2(sumComponents(Math.sin), sumComponents(Math.cos)) / 2;
+}
+
+/** Measures the run in slices, so that curled text gets its own height and not that of its bounding rectangle. */
+function fitCurve({points, region}: TextRun): TextRegion {
+    const stepCount = Math.floor(region.length / (CURVE_STEP * (points.length / region.length)));
+    if (stepCount < 3) {
+        return region;
+    }
+    const cos = Math.cos(region.angle);
+    const sin = Math.sin(region.angle);
+    const slices = Array.from({length: stepCount + 1}, () => ({top: Infinity, bottom: -Infinity}));
+    for (const [x, y] of points) {
+        const along = (x - region.x) * cos + (y - region.y) * sin;
+        const across = (y - region.y) * cos - (x - region.x) * sin;
+        const slice = slices[Math.round((along / region.length + 0.5) * stepCount)];
+        if (slice) {
+            slice.top = Math.min(slice.top, across);
+            slice.bottom = Math.max(slice.bottom, across);
+        }
+    }
+    const heights = slices.map(({top, bottom}) => bottom - top + 1).filter(Number.isFinite);
+    return {
+        ...region,
+        height: heights.sort((first, second) => first - second)[Math.floor(heights.length * 0.75)] ?? region.height,
+        // A slice in the gap between two merged fragments has no points.
+        curve: slices.map(({top, bottom}) => (top <= bottom ? (top + bottom) / 2 : 0)),
+    };
 }
 
 function growRegion(core: TextRegion): TextRegion {
@@ -126,5 +156,5 @@ export function findTextRegions(probabilities: Float32Array, width: number): Tex
             region: encloseBlob(points, Math.cos(axisAngle - pageAngle) < 0 ? axisAngle + Math.PI : axisAngle),
         };
     });
-    return mergeFragments(runs).map(({region}) => growRegion(region));
+    return mergeFragments(runs).map(fitCurve).map(growRegion);
 }

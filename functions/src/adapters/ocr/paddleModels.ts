@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import {findTextRegions} from './findTextRegions';
-import {getRegionPoint, samplePixel, type Pixels, type TextRegion} from './pixels';
+import {getCurvePoint, samplePixel, type Pixels, type TextRegion} from './pixels';
 
 /** The models take BGR planes. */
 const CHANNELS = [2, 1, 0];
@@ -100,13 +100,15 @@ export async function loadPaddleModels(): Promise<PaddleModels> {
                 MAX_LINE_WIDTH,
                 Math.max(LINE_HEIGHT, Math.round((LINE_HEIGHT * region.length) / region.height)),
             );
+            const centers = Array.from({length: width}, (_, x) => getCurvePoint(region, (x + 0.5) / width, 0));
+            const cos = Math.cos(region.angle);
+            const sin = Math.sin(region.angle);
             const planes = createPlanes(width, LINE_HEIGHT, (x, y, plane) => {
-                const point = getRegionPoint(
-                    region,
-                    ((x + 0.5) / width - 0.5) * region.length,
-                    ((y + 0.5) / LINE_HEIGHT - 0.5) * region.height,
+                const center = centers[x] ?? region;
+                const across = ((y + 0.5) / LINE_HEIGHT - 0.5) * region.height;
+                return (
+                    samplePixel(pixels, center.x - across * sin, center.y + across * cos, CHANNELS[plane] ?? 0) * 2 - 1
                 );
-                return samplePixel(pixels, point.x, point.y, CHANNELS[plane] ?? 0) * 2 - 1;
             });
             return decodeText(await runModel(recognizer, planes, width, LINE_HEIGHT), characters, asciiClasses);
         },
