@@ -227,7 +227,7 @@ export const workScenes: Scene[] = [
         await phone.tap('Add to pantry');
         await phone.fill('Amount', '1 1/2');
         await phone.tap('Add to dish');
-        await phone.waitForText('1.5 lb · $36.00');
+        await phone.waitForText('$36.00');
         await phone.tap('Done');
         await phone.scrollToText(/of your \$85 price/);
     }),

@@ -7,13 +7,14 @@ import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {RowsSkeleton} from '../../components/Skeleton';
 import {Column, Row} from '../../components/Stack';
+import {Text} from '../../components/Text';
 import {indexById} from '../../entities/ingredient';
 import {MAX_LINES_PER_DISH, type IngredientLine} from '../../entities/recipe';
 import {calculateCostCents} from '../../entities/shoppingList';
 import {usePantry} from '../../hooks/usePantry';
 import {formatAmount} from '../../utils/formatAmount';
 import {formatCents} from '../../utils/formatMoney';
-import {formatCount, joinDetails} from '../../utils/formatText';
+import {formatCount} from '../../utils/formatText';
 import {IngredientLineSheet} from './IngredientLineSheet';
 
 interface IngredientLinesFieldProps {
@@ -66,10 +67,12 @@ export function IngredientLinesField({value, onChange, baseServings}: Ingredient
                             <Column fill>
                                 <ListRow
                                     title={ingredient.name}
-                                    subtitle={joinDetails(
-                                        formatAmount(line),
-                                        costCents === null ? 'No cost' : formatCents(costCents),
-                                    )}
+                                    subtitle={formatAmount(line)}
+                                    trailing={
+                                        <Text variant="secondary">
+                                            {costCents === null ? 'No cost' : formatCents(costCents)}
+                                        </Text>
+                                    }
                                     onPress={() => setEditedIndex(index)}
                                 />
                             </Column>

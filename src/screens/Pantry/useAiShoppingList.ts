@@ -5,7 +5,7 @@ import {useClient} from '../../hooks/useClient';
 import {useIsOnline} from '../../hooks/useSession';
 import {callFunction} from '../../services/callFunction';
 
-export interface AiListRequest {
+interface AiListRequest {
     isPending: boolean;
     errorMessage: string | null;
     retry(): void;

@@ -18,6 +18,7 @@ import {createPaymentHistoryQuery} from '../../services/profile';
 import {formatCard} from '../../utils/formatCard';
 import {formatDateWithYear, formatTime} from '../../utils/formatDate';
 import {formatCents} from '../../utils/formatMoney';
+import {joinDetails} from '../../utils/formatText';
 import {SavedCardPanel} from './SavedCardPanel';
 
 const PURPOSES: Record<PaymentPurpose, {label: string; icon: IconName}> = {
@@ -60,7 +61,10 @@ function PaymentRow({payment, onPress}: {payment: Payment; onPress(): void}): Re
             icon={isCompact ? undefined : icon}
             tone={isRefund ? 'positive' : 'neutral'}
             title={payment.description}
-            subtitle={formatDateWithYear(payment.createdAt)}
+            subtitle={joinDetails(
+                isRefund ? 'Refund' : PURPOSES[payment.purpose].label,
+                formatDateWithYear(payment.createdAt),
+            )}
             trailing={amount}
             onPress={onPress}
         />
