@@ -43,7 +43,7 @@ export const dishSuggestionSchema = z.object({
 export type DishSuggestion = z.infer<typeof dishSuggestionSchema>;
 
 export const aiShoppingListSchema = z.object({
-    /** By ingredient id. An ingredient that the classifier cannot place is absent. */
+    /** By ingredient id. An ingredient that the classifier cannot assign to an aisle is absent. */
     aisles: z.record(z.string(), aisleSchema),
     suggestions: z.array(dishSuggestionSchema),
 });

@@ -81,7 +81,7 @@ export const proposalSchema = z.object({
     hasLateTerms: z.boolean(),
     companionCount: z.number().int(),
 
-    /** Set on the gateway's word only, and cleared by a full refund. */
+    /** Set only when the gateway reports the capture, and cleared by a full refund. */
     depositPaid: z.boolean(),
     depositStatus: z.enum(['unpaid', 'processing', 'failed', 'paid', 'refunded']),
     /** The latest attempt to pay the deposit. */
@@ -144,7 +144,7 @@ export function isBookableTime(startsAt: number, now: number): boolean {
     return startsAt > now && startsAt <= now + MAX_BOOKING_LEAD_MS;
 }
 
-/** A deposit that is paid, or on its way, keeps its amount. */
+/** A deposit that is paid or processing keeps its amount. */
 export function isDepositLocked({depositPaid, depositStatus}: Proposal): boolean {
     return depositPaid || depositStatus === 'processing';
 }

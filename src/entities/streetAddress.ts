@@ -16,7 +16,7 @@ function splitWords(text: string): string[] {
 }
 
 /**
- * Returns whether `text` gives away the street address `line1`. The house number with the next word is enough, so
+ * Returns whether `text` reveals the street address `line1`. The house number with the next word is enough, so
  * "48 Transit St." matches "48 Transit Street", and the street's name alone does not.
  */
 export function containsStreetAddress(text: string, line1: string): boolean {

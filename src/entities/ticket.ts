@@ -63,7 +63,7 @@ export function isTicketRefundable(ticket: Ticket, event: DinnerEvent, now: numb
     return ticket.status === 'paid' && event.status === 'published' && now < deadline;
 }
 
-/** A ticket counts as upcoming for this long after its dinner starts, so that it is at hand during the dinner. */
+/** A ticket counts as upcoming for this long after its dinner starts, so that it stays listed during the dinner. */
 export const UPCOMING_TICKET_GRACE_MS = 12 * HOUR_MS;
 
 export function calculateTotalCents(event: DinnerEvent, seatCount: number): number {

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {AppError} from '../../../src/entities/errors';
 import {instantSchema} from '../../../src/entities/fields';
 import {defineCollection} from './collection';
 import type {ServerContext} from './context';
@@ -34,7 +35,15 @@ export async function consumeRateLimit(
     return null;
 }
 
-/** Takes back the use of `key` that was recorded at `consumedAt`. */
+/** Records one use of `limit`, or throws if it is reached. */
+export async function enforceRateLimit(transaction: Transaction, limit: RateLimit): Promise<void> {
+    const refusal = await consumeRateLimit(transaction, limit);
+    if (refusal) {
+        throw new AppError('rate-limited', `key=${limit.key} reached maxCount=${limit.maxCount}`, refusal);
+    }
+}
+
+/** Removes the use of `key` that was recorded at `consumedAt`. */
 export async function releaseRateLimit(transaction: Transaction, key: string, consumedAt: number): Promise<void> {
     const reference = getRateLimits(transaction).doc(key);
     const limit = await transaction.get(reference);

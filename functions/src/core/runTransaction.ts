@@ -28,7 +28,7 @@ async function drainQueue(queues: Map<string, QueuedOperation[]>, queueKey: stri
     queues.delete(queueKey);
 }
 
-function enqueue(queueKey: string, member: GroupMember): Promise<Outcome> {
+function enqueueOperation(queueKey: string, member: GroupMember): Promise<Outcome> {
     const queues = queuesByDatabase.get(member.context.firestore) ?? new Map<string, QueuedOperation[]>();
     queuesByDatabase.set(member.context.firestore, queues);
     return new Promise(settle => {
@@ -55,7 +55,7 @@ export async function runTransaction<Result>(
     queueKey: string,
     operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-    const outcome = await enqueue(queueKey, {context, operation, hasQueried: false});
+    const outcome = await enqueueOperation(queueKey, {context, operation, hasQueried: false});
     if ('error' in outcome) {
         throw outcome.error;
     }

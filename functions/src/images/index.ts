@@ -1,11 +1,10 @@
 import {z} from 'zod';
-import {AppError} from '../../../src/entities/errors';
 import {idSchema} from '../../../src/entities/fields';
 import {isPublicImagePurpose} from '../../../src/entities/image';
 import {DAY_MS} from '../../../src/entities/time';
 import {getDocument} from '../core/collection';
 import type {CallableHandler, Feature, HttpHandler} from '../core/feature';
-import {consumeRateLimit} from '../core/rateLimit';
+import {enforceRateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/runTransaction';
 import {getImages, storeImage} from './imageStore';
 
@@ -15,12 +14,9 @@ const imagePathSchema = z.tuple([idSchema, z.enum(['full', 'thumbnail'])]);
 
 const uploadImage: CallableHandler<'uploadImage'> = async (context, {imageId, purpose, base64}) => {
     const ownerId = context.user.id;
-    const refusal = await runTransaction(context, ownerId, transaction =>
-        consumeRateLimit(transaction, {key: `images-${ownerId}`, maxCount: DAILY_UPLOAD_LIMIT, windowMs: DAY_MS}),
+    await runTransaction(context, ownerId, transaction =>
+        enforceRateLimit(transaction, {key: `images-${ownerId}`, maxCount: DAILY_UPLOAD_LIMIT, windowMs: DAY_MS}),
     );
-    if (refusal) {
-        throw new AppError('rate-limited', `userId=${ownerId} exceeded ${DAILY_UPLOAD_LIMIT} uploads a day`, refusal);
-    }
     await storeImage(context, {id: imageId, ownerId, purpose}, Buffer.from(base64, 'base64'));
     return {imageId};
 };

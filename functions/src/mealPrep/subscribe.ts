@@ -10,7 +10,7 @@ import {assertNoBlockBetween} from '../community/connections';
 import {assertParty} from '../core/access';
 import {getChefs} from '../core/collections';
 import type {CallableHandler} from '../core/feature';
-import {consumeRateLimit} from '../core/rateLimit';
+import {enforceRateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/runTransaction';
 import type {Transaction} from '../core/Transaction';
 import {requirePaymentGateway} from '../payments/requirePaymentGateway';
@@ -54,9 +54,7 @@ async function requireAvailablePlan(
 async function assertCanRequest(transaction: Transaction, guestId: string, planId: string): Promise<void> {
     // Every request writes the rate-limit document, so two concurrent ones conflict and the retry finds the first.
     const rateLimit = {key: `subscribe-${guestId}`, maxCount: MAX_DAILY_REQUEST_COUNT, windowMs: DAY_MS};
-    if (await consumeRateLimit(transaction, rateLimit)) {
-        throw new AppError('rate-limited', `guestId=${guestId} reached maxCount=${MAX_DAILY_REQUEST_COUNT}`);
-    }
+    await enforceRateLimit(transaction, rateLimit);
     const [openSubscription] = await transaction.list(
         getSubscriptions(transaction)
             .where('guestId', '==', guestId)

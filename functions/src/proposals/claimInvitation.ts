@@ -6,7 +6,7 @@ import type {User} from '../../../src/entities/user';
 import {listDocuments} from '../core/collection';
 import {getAttendees, getParticipants} from '../core/collections';
 import type {CallableHandler} from '../core/feature';
-import {consumeRateLimit} from '../core/rateLimit';
+import {enforceRateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/runTransaction';
 import type {Transaction} from '../core/Transaction';
 import {getInvitations} from './collections';
@@ -63,9 +63,7 @@ export const claimInvitation: CallableHandler<'claimInvitation'> = (context, {in
 export const redeemInvitationCode: CallableHandler<'redeemInvitationCode'> = async (context, {code}) => {
     const {user} = context;
     const limit = {...CODE_ATTEMPT_LIMIT, key: `invitation-codes-${user.id}`};
-    if (await runTransaction(context, user.id, transaction => consumeRateLimit(transaction, limit))) {
-        throw new AppError('rate-limited', `userId=${user.id} reached maxCount=${limit.maxCount} code attempts`);
-    }
+    await runTransaction(context, user.id, transaction => enforceRateLimit(transaction, limit));
     const codeHash = hashInvitationCode(context.config, code);
     const [match] = await listDocuments(getInvitations(context).where('codeHash', '==', codeHash).limit(1));
     if (!match) {

@@ -13,7 +13,7 @@ import {assertParty} from '../core/access';
 import {getMenus, getUsers, getVenues} from '../core/collections';
 import type {CallerContext} from '../core/context';
 import type {CallableHandler} from '../core/feature';
-import {consumeRateLimit} from '../core/rateLimit';
+import {enforceRateLimit} from '../core/rateLimit';
 import {runTransaction} from '../core/runTransaction';
 import type {Transaction} from '../core/Transaction';
 import {assertNoStreetAddress} from '../events/guards';
@@ -117,9 +117,7 @@ async function createOnce(
             return assertParty(user, existing.startedBy === 'host' ? existing.hostId : existing.chefId);
         }
         const limit = {key: `proposals-${user.id}`, maxCount: MAX_DAILY_PROPOSAL_COUNT, windowMs: DAY_MS};
-        if (await consumeRateLimit(transaction, limit)) {
-            throw new AppError('rate-limited', `userId=${user.id} reached maxCount=${limit.maxCount} proposals a day`);
-        }
+        await enforceRateLimit(transaction, limit);
         return create(transaction);
     });
     return {};

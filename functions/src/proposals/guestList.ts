@@ -9,7 +9,7 @@ import {getFirstName} from '../../../src/utils/formatText';
 import {assertParty} from '../core/access';
 import {getTickets} from '../core/collections';
 import type {CallableHandler} from '../core/feature';
-import {consumeRateLimit, type RateLimit} from '../core/rateLimit';
+import {enforceRateLimit, type RateLimit} from '../core/rateLimit';
 import type {Transaction} from '../core/Transaction';
 import {issueTicket, revokeTicket} from '../tickets/issueTicket';
 import {getInvitations} from './collections';
@@ -30,10 +30,8 @@ function assertGuestListOpen(proposal: Proposal, now: number): void {
     assertNotStarted(proposal, now);
 }
 
-async function consumeDailyLimit(transaction: Transaction, limit: Omit<RateLimit, 'windowMs'>): Promise<void> {
-    if (await consumeRateLimit(transaction, {...limit, windowMs: DAY_MS})) {
-        throw new AppError('rate-limited', `key=${limit.key} reached maxCount=${limit.maxCount} a day`);
-    }
+async function enforceDailyLimit(transaction: Transaction, limit: Omit<RateLimit, 'windowMs'>): Promise<void> {
+    await enforceRateLimit(transaction, {...limit, windowMs: DAY_MS});
 }
 
 function startGuestList(proposal: Proposal, now: number): Proposal {
@@ -73,7 +71,7 @@ function createInvitation(transaction: Transaction, proposal: Proposal, {name, e
     };
 }
 
-/** Skips the host's own email and guests who already have a place, so a repeated request invites nobody twice. */
+/** Skips the host's own email and guests who already have a seat, so a repeated request invites nobody twice. */
 export const inviteGuests: CallableHandler<'inviteGuests'> = (context, {proposalId, guests}) =>
     runProposalTransaction(context, {proposalId, parties: ['host']}, async (transaction, proposal) => {
         assertGuestListOpen(proposal, transaction.now);
@@ -92,7 +90,7 @@ export const inviteGuests: CallableHandler<'inviteGuests'> = (context, {proposal
         await assertSeatsAvailable(transaction, proposal, newGuests.length);
         await changeReservedSeats(transaction, proposal, newGuests.length);
         for (const guest of newGuests) {
-            await consumeDailyLimit(transaction, {
+            await enforceDailyLimit(transaction, {
                 key: `invitations-${proposal.hostId}`,
                 maxCount: MAX_DAILY_INVITATION_COUNT,
             });
@@ -111,7 +109,7 @@ export const resendInvitation: CallableHandler<'resendInvitation'> = (context, {
         assertParty(context.user, proposal.hostId);
         assertGuestListOpen(proposal, transaction.now);
         assertInvitationOpen(invitation, transaction.now);
-        await consumeDailyLimit(transaction, {key: `resends-${invitationId}`, maxCount: MAX_DAILY_RESEND_COUNT});
+        await enforceDailyLimit(transaction, {key: `resends-${invitationId}`, maxCount: MAX_DAILY_RESEND_COUNT});
         await deliverInvitation(transaction, proposal, invitation, {isReminder: true});
         return {};
     });

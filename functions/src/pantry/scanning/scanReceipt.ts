@@ -5,7 +5,7 @@ import {HOUR_MS} from '../../../../src/entities/time';
 import {getDocument} from '../../core/collection';
 import type {CallerContext} from '../../core/context';
 import type {CallableHandler} from '../../core/feature';
-import {consumeRateLimit} from '../../core/rateLimit';
+import {enforceRateLimit} from '../../core/rateLimit';
 import {runTransaction} from '../../core/runTransaction';
 import {readReceipt} from '../../receipts/readReceipt';
 import {getCurrentChefPlan, readChefPlan} from '../chefPlans';
@@ -23,12 +23,9 @@ function assertScanRemains(plan: ChefPlan, now: number): void {
 
 async function consumePhotoLimit(context: CallerContext): Promise<void> {
     const chefId = context.user.id;
-    const refusal = await runTransaction(context, chefId, transaction =>
-        consumeRateLimit(transaction, {key: `receipts-${chefId}`, maxCount: HOURLY_PHOTO_LIMIT, windowMs: HOUR_MS}),
+    await runTransaction(context, chefId, transaction =>
+        enforceRateLimit(transaction, {key: `receipts-${chefId}`, maxCount: HOURLY_PHOTO_LIMIT, windowMs: HOUR_MS}),
     );
-    if (refusal) {
-        throw new AppError('rate-limited', `chefId=${chefId} exceeded ${HOURLY_PHOTO_LIMIT} photos an hour`, refusal);
-    }
 }
 
 async function readScan(context: CallerContext, scanId: string, image: Buffer): Promise<ReceiptScan> {
