@@ -51,6 +51,27 @@ it('keeps the number and recovers when the function was unreachable', async () =
     expect(await findText('Check your texts.')).toBeOnTheScreen();
 });
 
+it('signs in on a retry when Firebase Auth was unreachable after the code was accepted', async () => {
+    await createMember(server, {phone: '+16175550123'});
+    await launchApp({userId: null});
+    const code = await requestCode();
+    const realFetch = global.fetch;
+    const fetchSpy = jest
+        .spyOn(global, 'fetch')
+        .mockImplementation((url, options) =>
+            String(url).includes('signInWithCustomToken')
+                ? Promise.reject(new TypeError('Network request failed'))
+                : realFetch(url, options),
+        );
+    await typeText('6-digit code', code);
+    await findText('We couldn’t reach Tableleaf. Check your connection and try again.');
+    fetchSpy.mockRestore();
+
+    await press('Try again');
+
+    expect(await findText('Discover')).toBeOnTheScreen();
+});
+
 it('leaves nothing of the member on the device after sign-out', async () => {
     await createEvent(server, await createChef(server));
     const member = await createMember(server);

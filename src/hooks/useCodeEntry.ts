@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {hasErrorCode} from '../entities/errors';
 import {CODE_LENGTH, CODE_LIFETIME_MS, CODE_RESEND_DELAY_MS, extractCodeDigits} from '../entities/identifier';
 import {SECOND_MS} from '../entities/time';
-import type {Client} from '../services/client';
-import {requestCode} from '../services/signIn';
+import {requestCode, type CodeVerifier} from '../services/signIn';
 import {useAction} from './useAction';
 import type {SentCode} from './useCodeRequest';
 import {useNow} from './useNow';
@@ -20,8 +19,6 @@ export interface CodeEntry {
     resend(): Promise<boolean>;
     retry(): void;
 }
-
-export type CodeVerifier = (client: Client, identifier: string, code: string) => Promise<void>;
 
 export function useCodeEntry(
     {identifier, sentAt: firstSentAt}: SentCode,

@@ -16,11 +16,20 @@ export async function requestCode(client: Client, identifier: string): Promise<n
     }
 }
 
-export async function signInWithCode(client: Client, identifier: string, code: string): Promise<void> {
-    const {token} = await callFunction(client, 'verifyCode', {identifier, code});
-    await signInWithCustomToken(client.platform.backend.auth, token).catch((error: {code: string}) => {
-        throw new AppError('unreachable', `signInWithCustomToken failed with code=${error.code}`);
-    });
+export type CodeVerifier = (client: Client, identifier: string, code: string) => Promise<void>;
+
+/** `verifyCode` accepts a code once, so the verifier keeps its token for a retry after Firebase Auth has failed. */
+export function createSignInVerifier(): CodeVerifier {
+    let verified: {code: string; token: string} | undefined;
+    return async (client, identifier, code) => {
+        if (verified?.code !== code) {
+            const {token} = await callFunction(client, 'verifyCode', {identifier, code});
+            verified = {code, token};
+        }
+        await signInWithCustomToken(client.platform.backend.auth, verified.token).catch((error: {code: string}) => {
+            throw new AppError('unreachable', `signInWithCustomToken failed with code=${error.code}`);
+        });
+    };
 }
 
 export async function changeIdentifier(client: Client, identifier: string, code: string): Promise<void> {

@@ -1,6 +1,7 @@
 import {getEvents} from '../../../functions/src/core/collections';
 import {getClubDate, MINUTE_MS} from '../../../src/entities/time';
 import type {PhonePage} from '../../browser/PhonePage';
+import {blockFirestoreRequests} from '../networkFaults';
 import type {Scene} from '../scene';
 
 async function openEvent(phone: PhonePage, eventId: string): Promise<void> {
@@ -31,12 +32,6 @@ async function chooseFilter(phone: PhonePage, chip: string, option: string): Pro
     await phone.tap(option);
 }
 
-/** Lets no further Firestore response reach the page, so that a query that has no cached result keeps loading. */
-async function stallFirestore(phone: PhonePage): Promise<void> {
-    await phone.waitUntilLoaded();
-    await phone.page.route('**/google.firestore.v1.Firestore/**', () => undefined);
-}
-
 const stateScenes: Scene[] = [
     {
         name: 'list-loading',
@@ -44,7 +39,7 @@ const stateScenes: Scene[] = [
         userId: 'nora',
         isLoading: true,
         async prepare(phone) {
-            await stallFirestore(phone);
+            await blockFirestoreRequests(phone);
             await chooseFilter(phone, 'MA & RI', 'Rhode Island');
         },
     },
@@ -54,7 +49,7 @@ const stateScenes: Scene[] = [
         userId: 'sam',
         isLoading: true,
         async prepare(phone) {
-            await stallFirestore(phone);
+            await blockFirestoreRequests(phone);
             await phone.tapTab('Bookings');
             await phone.tap('Private');
         },
@@ -64,7 +59,7 @@ const stateScenes: Scene[] = [
         route: 'Discover/Event',
         userId: 'nora',
         async prepare(phone) {
-            await stallFirestore(phone);
+            await blockFirestoreRequests(phone);
             await phone.open('Discover/Event', {eventId: 'harvest'});
             await phone.waitForText('That didn’t load.');
         },

@@ -2,6 +2,7 @@ import SystemPicker, {DateTimePickerAndroid} from '@react-native-community/datet
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {Circle} from 'react-native-maps';
+import {waitForSheetDismissal} from '../../navigation/sheetRegistry';
 import {NativeAreaMap} from './NativeAreaMap';
 import {NativeDateTimePicker} from './NativeDateTimePicker';
 
@@ -39,6 +40,7 @@ it('shades the area around a point', () => {
 
 describe('the iOS picker', () => {
     beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+    beforeEach(waitForSheetDismissal);
 
     it.each([
         ['date', '2027-03-15', '2027-03-17T02:00:00Z', '2027-03-16'],

@@ -7,9 +7,10 @@ import {Spinner} from '../../components/Spinner';
 import {Column, Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {formatIdentifier} from '../../entities/identifier';
-import {useCodeEntry, type CodeEntry, type CodeVerifier} from '../../hooks/useCodeEntry';
+import {useCodeEntry, type CodeEntry} from '../../hooks/useCodeEntry';
 import type {SentCode} from '../../hooks/useCodeRequest';
 import {useNavigation} from '../../hooks/useNavigation';
+import type {CodeVerifier} from '../../services/signIn';
 import {formatCountdown} from '../../utils/formatDate';
 import {CodeInput} from './CodeInput';
 

@@ -32,7 +32,7 @@ function GroupRow({group}: {group: EarningsGroup}): ReactElement {
     const {title, dinner, paymentCount, refundedCents, netCents} = group;
     const subtitle = joinDetails(
         dinner && formatMonthDay(dinner.startsAt),
-        formatCount(paymentCount, 'payment'),
+        paymentCount > 0 && formatCount(paymentCount, 'payment'),
         refundedCents > 0 && `${formatPrice(refundedCents)} refunded`,
         dinner && dinner.totalNetCents !== netCents && `${formatPrice(dinner.totalNetCents)} over all months`,
     );
@@ -72,7 +72,7 @@ function Statement({statement}: {statement: EarningsStatement}): ReactElement {
                 <Divider />
                 <AmountRow isTotal label="Net earnings" cents={statement.netCents} />
             </Card>
-            <Section title="By dinner" description="Refunds count in the month of their payment.">
+            <Section title="By dinner" description="Refunds count in the month they were sent.">
                 <DividedList>
                     {statement.groups.map(group => (
                         <GroupRow key={group.id} group={group} />

@@ -7,6 +7,7 @@ import {Text} from '../../../components/Text';
 import type {Payment, PaymentPurpose} from '../../../entities/payment';
 import {useQuery} from '../../../hooks/useQuery';
 import {createBookingPaymentsQuery} from '../../../services/proposals';
+import {formatCard} from '../../../utils/formatCard';
 import {formatMonthDay} from '../../../utils/formatDate';
 import {formatCents} from '../../../utils/formatMoney';
 import {joinDetails} from '../../../utils/formatText';
@@ -26,10 +27,7 @@ function ReceiptRow({payment, showsCard}: {payment: Payment; showsCard: boolean}
         <ListRow
             icon={isRefund ? 'arrow-u-left-top' : 'receipt-text-outline'}
             title={isRefund ? `${label} refund` : label}
-            subtitle={joinDetails(
-                formatMonthDay(payment.createdAt),
-                showsCard && card && `${card.brand} •••• ${card.last4}`,
-            )}
+            subtitle={joinDetails(formatMonthDay(payment.createdAt), showsCard && card && formatCard(card))}
             trailing={<Text variant="label">{formatCents(isRefund ? -amountCents : amountCents)}</Text>}
         />
     );
