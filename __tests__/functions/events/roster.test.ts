@@ -92,10 +92,10 @@ describe('sendDinnerUpdate', () => {
         await expect(sendUpdate('Park at 48 Transit St')).rejects.toMatchObject({code: 'dinner-text-has-address'});
     });
 
-    it('accepts the street address from the cutoff', async () => {
+    it('refuses the street address from the cutoff too, since the inbox keeps an update', async () => {
         server.setTime(CUTOFF);
 
-        expect(await sendUpdate('Park at 48 Transit St')).toEqual({recipientCount: 1});
+        await expect(sendUpdate('Park at 48 Transit St')).rejects.toMatchObject({code: 'dinner-text-has-address'});
     });
 
     it('refuses a dinner whose only ticket was refunded', async () => {

@@ -1,7 +1,6 @@
 import type {CollectionReference} from 'firebase-admin/firestore';
 import {DAILY_UPDATE_LIMIT, dinnerUpdateSchema, isCheckInOpen, type DinnerUpdate} from '../../../src/entities/dinner';
 import {AppError} from '../../../src/entities/errors';
-import {getEventCutoff} from '../../../src/entities/event';
 import {listBuyerIds} from '../../../src/entities/roster';
 import {DAY_MS} from '../../../src/entities/time';
 import {getFirstName} from '../../../src/utils/formatText';
@@ -44,9 +43,8 @@ export const sendDinnerUpdate: CallableHandler<'sendDinnerUpdate'> = (context, {
             return {recipientCount: earlierAttempt.recipientCount};
         }
         assertLive(event, transaction.now);
-        if (transaction.now < getEventCutoff(event.startsAt)) {
-            await assertNoVenueAddress(transaction, event, [body]);
-        }
+        // The check also applies after the cutoff, because `body` stays in the inbox after a refund.
+        await assertNoVenueAddress(transaction, event, [body]);
         const buyerIds = listBuyerIds(await listPaidTickets(transaction, eventId));
         if (buyerIds.length === 0) {
             throw new AppError('dinner-has-no-guests', `eventId=${eventId} has no paid ticket`);
