@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, waitFor} from '@testing-library/react-native';
+import {beforeAuthStateChanged} from 'firebase/auth';
 import {createChef, createEvent, createMember} from '../../dev/seed/builders';
 import {signOutMember} from '../../src/services/session';
 import {setUpEmulatorServer} from '../support/emulatorServer';
@@ -51,21 +52,16 @@ it('keeps the number and recovers when the function was unreachable', async () =
     expect(await findText('Check your texts.')).toBeOnTheScreen();
 });
 
-it('signs in on a retry when Firebase Auth was unreachable after the code was accepted', async () => {
+it('signs in on a retry when Firebase Auth failed after the code was accepted', async () => {
     await createMember(server, {phone: '+16175550123'});
-    await launchApp({userId: null});
+    const {client} = await launchApp({userId: null});
     const code = await requestCode();
-    const realFetch = global.fetch;
-    const fetchSpy = jest
-        .spyOn(global, 'fetch')
-        .mockImplementation((url, options) =>
-            String(url).includes('signInWithCustomToken')
-                ? Promise.reject(new TypeError('Network request failed'))
-                : realFetch(url, options),
-        );
+    beforeAuthStateChanged(
+        client.platform.backend.auth,
+        jest.fn().mockRejectedValueOnce(new Error('Injected failure')),
+    );
     await typeText('6-digit code', code);
     await findText('We couldn’t reach Tableleaf. Check your connection and try again.');
-    fetchSpy.mockRestore();
 
     await press('Try again');
 
