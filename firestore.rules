@@ -66,6 +66,8 @@ service cloud.firestore {
         ['tickets', 'reminders', 'chefUpdates', 'bookings', 'messages', 'mealPrep', 'newDinners', 'account']);
     }
 
+    // ---- Members, events and payments ----
+
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId) && isApplicantOrMember()
@@ -122,6 +124,204 @@ service cloud.firestore {
       allow read: if isMember() && (isUser(resource.data.payerId) || isUser(resource.data.chefId));
     }
 
-    // Feature rules
+    // ---- Menus and dinners ----
+
+    // A menu is saved together with its recipe by the saveMenu function, so no client writes it.
+    match /menus/{menuId} {
+      allow get: if isMember() && isMissing();
+      allow read: if isMember() && (resource.data.published == true || isUser(resource.data.chefId));
+    }
+
+    match /events/{eventId}/updates/{updateId} {
+      allow read: if isChef() && isUser(get(/databases/$(database)/documents/events/$(eventId)).data.chefId);
+    }
+
+    // ---- Saved dinners and waitlists ----
+
+    match /savedEvents/{userId} {
+      allow get: if isUser(userId) && isMember();
+      allow create, update: if isUser(userId) && isMember() && hasExactly(request.resource.data, ['eventIds'])
+        && request.resource.data.eventIds is list && request.resource.data.eventIds.size() <= 100
+        && request.resource.data.eventIds.join(',').matches('[A-Za-z0-9_,-]*')
+        && request.resource.data.eventIds.join(',').size() <= 20100;
+    }
+
+    match /waitlists/{eventId}/members/{userId} {
+      allow get: if isUser(userId) && isMember();
+    }
+
+    // ---- Private dinners ----
+
+    match /proposals/{proposalId} {
+      allow get: if isMember() && isMissing();
+      allow read: if isMember() && (isUser(resource.data.hostId) || isUser(resource.data.chefId));
+    }
+
+    // `recipient` is an email until a member claims the invitation, and that member's id afterwards.
+    match /invitations/{invitationId} {
+      allow get: if isMember() && isMissing();
+      allow read: if isMember()
+        && (isUser(resource.data.hostId) || isUser(resource.data.recipient)
+          || resource.data.recipient == getCaller().email);
+    }
+
+    // ---- Message threads ----
+
+    // The thread of a proposal or a subscription, readable by its two parties.
+    match /{parentCollection}/{parentId} {
+      function getPartyIds() {
+        let parent = get(/databases/$(database)/documents/$(parentCollection)/$(parentId)).data;
+        return [parentCollection == 'proposals' ? parent.hostId : parent.guestId, parent.chefId];
+      }
+
+      function isThreadParty() {
+        return parentCollection in ['proposals', 'subscriptions'] && isMember() && request.auth.uid in getPartyIds();
+      }
+
+      function hasBlock(userId, blockedId) {
+        return exists(/databases/$(database)/documents/blocks/$(userId + '_' + blockedId));
+      }
+
+      function isRecipientReachable(partyIds) {
+        let recipientId = isUser(partyIds[0]) ? partyIds[1] : partyIds[0];
+        return exists(/databases/$(database)/documents/users/$(recipientId))
+          && !hasBlock(request.auth.uid, recipientId) && !hasBlock(recipientId, request.auth.uid);
+      }
+
+      function isOwnNewMessage(message) {
+        return hasExactly(message, ['senderId', 'body', 'sentAt'])
+          && isUser(message.senderId)
+          && isText(message.body, 2000) && message.body.trim() != ''
+          && message.sentAt == request.time;
+      }
+
+      match /messages/{messageId} {
+        allow read: if isThreadParty();
+        allow create: if isThreadParty() && messageId.matches('[A-Za-z0-9]{8,40}')
+          && isOwnNewMessage(request.resource.data) && isRecipientReachable(getPartyIds());
+      }
+
+      match /threadStates/{userId} {
+        allow get: if isUser(userId) && isMember();
+        allow update: if isUser(userId) && isMember()
+          && changesOnly(['unreadCount']) && isIntegerBetween(request.resource.data.unreadCount, 0, 0);
+      }
+    }
+
+    // ---- Meal prep ----
+
+    match /mealPrepPlans/{planId} {
+      allow read: if isApplicantOrMember();
+    }
+
+    match /subscriptions/{subscriptionId} {
+      allow get: if isMember() && isMissing();
+      allow read: if isMember() && (isUser(resource.data.guestId) || isUser(resource.data.chefId));
+    }
+
+    match /subscriptionAddresses/{subscriptionId} {
+      // The chef sees the street address only from acceptance until the end.
+      function canReadAddress(subscription) {
+        return isUser(subscription.guestId)
+          || (isUser(subscription.chefId) && subscription.status in ['active', 'paused', 'cancelling']);
+      }
+
+      allow get: if isMember()
+        && canReadAddress(get(/databases/$(database)/documents/subscriptions/$(subscriptionId)).data);
+    }
+
+    match /mealPrepOrders/{orderId} {
+      function isSubscriptionParty(subscription) {
+        return isUser(subscription.guestId) || isUser(subscription.chefId);
+      }
+
+      // The first rule serves the planner's queries, by chef; the second serves both parties', by subscription.
+      allow read: if isMember() && isUser(resource.data.chefId);
+      allow read: if isMember()
+        && isSubscriptionParty(get(/databases/$(database)/documents/subscriptions/$(resource.data.subscriptionId)).data);
+    }
+
+    match /mealPrepActivities/{activityId} {
+      allow read: if isMember() && isUser(resource.data.chefId);
+    }
+
+    // ---- Pantry ----
+
+    match /pantries/{chefId} {
+      function isPantryOwner() {
+        return isUser(chefId) && isChef();
+      }
+
+      // Deleting also removes dish lines and writes the change log, so only a function does it.
+      match /ingredients/{ingredientId} {
+        function isIngredient(data) {
+          return hasExactly(data, ['id', 'name', 'unit', 'unitCostCents', 'updatedAt'])
+            && data.id == ingredientId && ingredientId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
+            && isText(data.name, 80) && data.name.trim() != ''
+            && data.unit in ['lb', 'oz', 'kg', 'l', 'gal', 'qt', 'fl oz', 'each', 'dozen', 'bunch']
+            && (data.unitCostCents == null || isIntegerBetween(data.unitCostCents, 0, 10000000))
+            && isIntegerBetween(data.updatedAt, 0, 7258118400000);
+        }
+
+        allow read: if isPantryOwner();
+        allow create, update: if isPantryOwner() && isIngredient(request.resource.data);
+      }
+
+      match /changes/{changeId} {
+        allow read: if isPantryOwner();
+      }
+
+      match /scans/{scanId} {
+        allow read, delete: if isPantryOwner();
+      }
+    }
+
+    match /recipes/{recipeId} {
+      allow get: if isChef() && (isMissing() || isUser(resource.data.chefId));
+    }
+
+    match /chefPlans/{chefId} {
+      allow get: if isUser(chefId) && isChef();
+    }
+
+    // ---- Membership ----
+
+    match /verifications/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /agreements/{agreementId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /certifications/{certificationId} {
+      allow read: if isUser(resource.data.chefId);
+    }
+
+    // ---- Community ----
+
+    match /reviews/{reviewId} {
+      allow read: if isMember() && (resource.data.status == 'approved' || isUser(resource.data.authorId));
+    }
+
+    match /follows/{followId} {
+      allow read: if isMember() && isUser(resource.data.userId);
+    }
+
+    match /blocks/{blockId} {
+      allow read: if isMember() && isUser(resource.data.userId);
+    }
+
+    match /friendInvitations/{invitationId} {
+      allow read: if isMember() && isUser(resource.data.inviterId);
+    }
+
+    // ---- Notifications ----
+
+    match /notifications/{notificationId} {
+      allow read: if isApplicantOrMember() && isUser(resource.data.userId);
+      allow update: if isApplicantOrMember() && isUser(resource.data.userId)
+        && changesOnly(['isRead']) && request.resource.data.isRead == true;
+    }
   }
 }

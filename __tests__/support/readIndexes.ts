@@ -20,21 +20,6 @@ export interface IndexConfig {
     fieldOverrides: {collectionGroup: string; fieldPath: string; indexes: (IndexMode & {queryScope: string})[]}[];
 }
 
-function readConfigFile(filePath: string): IndexConfig {
-    return {indexes: [], fieldOverrides: [], ...JSON.parse(fs.readFileSync(filePath, 'utf8'))};
-}
-
 export function readIndexes(): IndexConfig {
-    const config = readConfigFile(path.join(PROJECT_DIRECTORY, 'firestore.indexes.json'));
-    const directory = path.join(PROJECT_DIRECTORY, 'rules');
-    const fragments = (fs.existsSync(directory) ? fs.readdirSync(directory) : [])
-        .filter(name => name.endsWith('.indexes.json'))
-        .map(name => readConfigFile(path.join(directory, name)));
-    const fragmentIndexes = new Map(
-        fragments.flatMap(({indexes}) => indexes).map(index => [JSON.stringify(index), index]),
-    );
-    return {
-        indexes: [...config.indexes, ...fragmentIndexes.values()],
-        fieldOverrides: [config, ...fragments].flatMap(({fieldOverrides}) => fieldOverrides),
-    };
+    return JSON.parse(fs.readFileSync(path.join(PROJECT_DIRECTORY, 'firestore.indexes.json'), 'utf8'));
 }

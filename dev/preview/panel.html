@@ -83,6 +83,7 @@
                 padding: 8px 0;
                 border-top: 1px solid #e2dfd4;
                 overflow-wrap: anywhere;
+                white-space: pre-line;
             }
             button {
                 padding: 7px 12px;
