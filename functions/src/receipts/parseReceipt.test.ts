@@ -43,6 +43,7 @@ it.each([
     [['LEMONS', '4 @ 2 FOR 1.00 2.00']],
     [['LEMONS 2.00', '4$0.50ea']],
     [['LEMONS 2.00', '40.50']],
+    [['LEMONS 2.00', '4 qty @ 2 / 1.00']],
     [['4053 4@ LEMONS 2.40 2.00 S']],
 ])('reads the multiple in %j', texts => {
     expect(parseTexts(...texts).lineItems).toMatchObject([

@@ -15,7 +15,7 @@ export interface QuantitySplit {
 
 /** OCR reads the l of "lb" as 1 or I. */
 const WEIGHT = /(?<amount>\d*[.,]\s?\d{1,3}|\d+)\s?(?<unit>[l1I]bs?|oz|kg)\.?\s?/;
-const COUNT = /(?<![\d.])(?<amount>\d{1,2})\s?(?:ea)?\s?/;
+const COUNT = /(?<![\d.])(?<amount>\d{1,2})\s?(?:ea|qty)?\s?/;
 const AT_SIGN = /(?:@|at(?![a-z])|x(?=\s\$?\d*\.\d\d))\s?/;
 /** OCR drops the @ or reads it as another round character; the "/" of a price per pound then identifies the row. */
 const MISREAD_AT_SIGN = /[a0e89]?\s?(?=1\s?[l1I]b\s?\/|\$?\d*\.\d\d\s?\/)/;
