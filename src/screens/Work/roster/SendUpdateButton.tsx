@@ -27,7 +27,8 @@ export function SendUpdateButton({event, recipientCount}: {event: DinnerEvent; r
     const form = useForm({resolver: zodResolver(updateFormSchema), defaultValues: {body: ''}});
     const sending = useCallable('sendDinnerUpdate');
     const cutoff = getEventCutoff(event.startsAt);
-    const hint = useNow() < cutoff ? `Leave out the street address. We send it ${formatDeadline(cutoff)}.` : undefined;
+    const addressStatus =
+        useNow() < cutoff ? `We send it ${formatDeadline(cutoff)}.` : 'It’s already on their tickets.';
 
     async function sendUpdate({body}: {body: string}): Promise<void> {
         const sent = await sending.run({eventId: event.id, updateId, body});
@@ -58,7 +59,7 @@ export function SendUpdateButton({event, recipientCount}: {event: DinnerEvent; r
                     name="body"
                     label="Message"
                     placeholder="Parking, what to bring, when to arrive"
-                    hint={hint}
+                    hint={`Leave out the street address. ${addressStatus}`}
                     multiline
                     maxLength={600}
                 />
