@@ -6,7 +6,7 @@ import {useScreenContext} from './useClient';
 export interface ScreenNavigation extends Pick<Router, 'open' | 'selectTab' | 'openLink' | 'showToast'> {
     /** Opens a route in place of this screen. */
     replace<Name extends RouteName>(...route: RouteArguments<Name>): void;
-    close(): void;
+    close(): Promise<void>;
 }
 
 export function useNavigation(): ScreenNavigation {

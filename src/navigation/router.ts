@@ -19,7 +19,8 @@ export interface Router {
     start(): Unsubscribe;
     open<Name extends RouteName>(...route: RouteArguments<Name>): void;
     replace<Name extends RouteName>(screenId: string, ...route: RouteArguments<Name>): void;
-    close(screenId: string): void;
+    /** Resolves once the screen is gone. Never rejects. */
+    close(screenId: string): Promise<void>;
     selectTab(tab: TabName): void;
     /** Opens a link or a notification's route once, as soon as the member is signed in and allowed to see it. */
     openLink(link: string): void;
@@ -109,7 +110,10 @@ export function createRouter(client: Client): Router {
         open: (...[name, params]) => openRoute(name, params),
         replace: (screenId, ...[name, params]) =>
             enqueue(() => navigator.replace(screenId, createDestination(name, params))),
-        close: screenId => enqueue(() => navigator.close(screenId)),
+        close(screenId) {
+            enqueue(() => navigator.close(screenId));
+            return lastCommand;
+        },
         selectTab(tab) {
             const root = ROOTS[requestedRootName ?? 'launch'];
             if ('tabs' in root && root.tabs.includes(tab)) {

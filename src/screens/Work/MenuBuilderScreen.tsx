@@ -57,7 +57,8 @@ function MenuBuilder({
             return;
         }
         draft.erase();
-        navigation.close();
+        // onSaved may open a sheet, which iOS refuses while this screen is closing.
+        await navigation.close();
         navigation.showToast(publishes ? 'Menu published.' : 'Menu saved.', 'positive');
         if (saved.value.published || !requiresPublishing) {
             onSaved?.(saved.value);

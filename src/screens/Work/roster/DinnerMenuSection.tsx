@@ -16,9 +16,6 @@ import {formatDeadline} from '../../../utils/formatDate';
 import {formatMenuSize} from '../../../utils/formatMenu';
 import {AddedAllergensNotice} from '../AddedAllergensNotice';
 
-/** Leaves time for the Menu Builder to close, since iOS presents one modal at a time. */
-const CONFIRMATION_DELAY_MS = 500;
-
 function SwapMenuRow({event}: {event: DinnerEvent}): ReactElement {
     const navigation = useNavigation();
     const picker = useDisclosure();
@@ -28,7 +25,7 @@ function SwapMenuRow({event}: {event: DinnerEvent}): ReactElement {
 
     function selectMenu(menu: Menu): void {
         swap.clearError();
-        setTimeout(() => setSelectedMenu(menu), CONFIRMATION_DELAY_MS);
+        setSelectedMenu(menu);
     }
 
     async function confirmSwap(): Promise<void> {
