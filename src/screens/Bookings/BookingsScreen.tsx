@@ -16,7 +16,11 @@ export function BookingsScreen(): ReactElement {
             isScrollable={false}
             header={
                 <TabHeader title="Bookings">
-                    <SegmentedControl options={toOptions(SEGMENT_LABELS)} value={segment} onChange={setSegment} />
+                    <SegmentedControl<typeof segment>
+                        options={toOptions(SEGMENT_LABELS)}
+                        value={segment}
+                        onChange={setSegment}
+                    />
                 </TabHeader>
             }>
             {segment === 'tickets' && <TicketList />}
