@@ -119,9 +119,10 @@ service cloud.firestore {
       allow read: if isMember() && (isUser(resource.data.buyerId) || isUser(resource.data.chefId));
     }
 
+    // A payment names the payer's card, so a chef gets totals from the earnings callables instead.
     match /payments/{paymentId} {
       allow get: if isMember() && isMissing();
-      allow read: if isMember() && (isUser(resource.data.payerId) || isUser(resource.data.chefId));
+      allow read: if isMember() && isUser(resource.data.payerId);
     }
 
     // ---- Menus and dinners ----

@@ -47,7 +47,7 @@ const READERS: Record<string, Caller[]> = {
     'pantries/*/ingredients': ['chef'],
     'pantries/*/receiptMatches': [],
     'pantries/*/scans': ['chef'],
-    payments: PARTIES,
+    payments: ['owner'],
     profiles: MEMBERS,
     proposals: PARTIES,
     'proposals/*/messages': PARTIES,

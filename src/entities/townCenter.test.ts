@@ -12,6 +12,7 @@ it.each([
 it.each([
     ['Foxborough', 'Foxboro'],
     ['Dartmouth', 'North Dartmouth'],
+    ['Bourne', 'Buzzards Bay'],
 ])('locates %s at the postal town %s', (city, postalTown) => {
     expect(findTownCenter({city, state: 'MA'})).toEqual(findTownCenter({city: postalTown, state: 'MA'}) ?? 'unknown');
 });

@@ -3,7 +3,7 @@ import type {Allergies} from '../entities/allergies';
 import {MAX_CAPACITY, venueSchema, type Venue} from '../entities/event';
 import {invitationSchema, type Invitation} from '../entities/invitation';
 import {paymentSchema, type Payment} from '../entities/payment';
-import {getProposalEventId, proposalSchema, type Party, type Proposal} from '../entities/proposal';
+import {getProposalEventId, proposalSchema, type Proposal} from '../entities/proposal';
 import type {User} from '../entities/user';
 import {callFunction} from './callFunction';
 import type {Client} from './client';
@@ -59,28 +59,20 @@ export function createConfirmedBookingsQuery(): QuerySource<Proposal[]> {
     });
 }
 
-/** The host gets their own charges and refunds; the chef gets everyone's. */
-export function createBookingPaymentsQuery(proposalId: string, party: Party): QuerySource<Payment[]> {
+/** The member's own charges and refunds for a booking. */
+export function createBookingPaymentsQuery(proposalId: string): QuerySource<Payment[]> {
     return defineListQuery({
-        key: `proposals/${proposalId}/payments/${party}`,
+        key: `proposals/${proposalId}/payments`,
         schema: paymentSchema,
         pageSize: 8,
         build: ({firestore, userId}) =>
-            party === 'host'
-                ? query(
-                      collection(firestore, 'payments'),
-                      where('payerId', '==', userId),
-                      where('groupId', '==', getProposalEventId(proposalId)),
-                      where('status', '==', 'succeeded'),
-                      orderBy('createdAt', 'desc'),
-                  )
-                : query(
-                      collection(firestore, 'payments'),
-                      where('chefId', '==', userId),
-                      where('groupId', '==', getProposalEventId(proposalId)),
-                      where('status', '==', 'succeeded'),
-                      orderBy('createdAt', 'desc'),
-                  ),
+            query(
+                collection(firestore, 'payments'),
+                where('payerId', '==', userId),
+                where('groupId', '==', getProposalEventId(proposalId)),
+                where('status', '==', 'succeeded'),
+                orderBy('createdAt', 'desc'),
+            ),
     });
 }
 

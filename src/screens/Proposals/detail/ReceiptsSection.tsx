@@ -16,10 +16,9 @@ import type {BookingView} from './bookingView';
 const PURPOSE_LABELS: Partial<Record<PaymentPurpose, string>> = {
     deposit: 'Deposit',
     balance: 'Balance',
-    share: 'Guest’s share',
 };
 
-function ReceiptRow({payment, showsCard}: {payment: Payment; showsCard: boolean}): ReactElement {
+function ReceiptRow({payment}: {payment: Payment}): ReactElement {
     const {card, kind, amountCents} = payment;
     const label = PURPOSE_LABELS[payment.purpose] ?? 'Ticket';
     const isRefund = kind === 'refund';
@@ -27,14 +26,14 @@ function ReceiptRow({payment, showsCard}: {payment: Payment; showsCard: boolean}
         <ListRow
             icon={isRefund ? 'arrow-u-left-top' : 'receipt-text-outline'}
             title={isRefund ? `${label} refund` : label}
-            subtitle={joinDetails(formatMonthDay(payment.createdAt), showsCard && card && formatCard(card))}
+            subtitle={joinDetails(formatMonthDay(payment.createdAt), card && formatCard(card))}
             trailing={<Text variant="label">{formatCents(isRefund ? -amountCents : amountCents)}</Text>}
         />
     );
 }
 
 export function ReceiptsSection({proposal, party}: BookingView): ReactElement | null {
-    const source = proposal.depositPaymentId ? createBookingPaymentsQuery(proposal.id, party) : null;
+    const source = party === 'host' && proposal.depositPaymentId ? createBookingPaymentsQuery(proposal.id) : null;
     const {data: payments, hasMore, loadMore} = useQuery(source, {isOptional: true});
     if (!payments?.length) {
         return null;
@@ -43,7 +42,7 @@ export function ReceiptsSection({proposal, party}: BookingView): ReactElement | 
         <Section title="Receipts">
             <DividedList isCard>
                 {payments.map(payment => (
-                    <ReceiptRow key={payment.id} payment={payment} showsCard={party === 'host'} />
+                    <ReceiptRow key={payment.id} payment={payment} />
                 ))}
             </DividedList>
             {hasMore && <Button variant="text" label="Show earlier receipts" onPress={loadMore} />}
