@@ -34,6 +34,8 @@ export function SegmentedControl<Value extends string>({
                                 variant="secondaryLabel"
                                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                                 align="center"
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
                                 maxFontSizeMultiplier={1.3}>
                                 {option.label}
                             </Text>
@@ -50,7 +52,6 @@ const useStyles = createStylesHook(colors => ({
     target: {flexGrow: 1, flexShrink: 1, minWidth: '28%', minHeight: TOUCH_TARGET, padding: 3},
     segment: {
         flexGrow: 1,
-        paddingHorizontal: 4,
         justifyContent: 'center',
         borderRadius: RADIUS.control - 3,
         borderWidth: 1,

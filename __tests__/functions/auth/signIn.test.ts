@@ -3,6 +3,7 @@ import {getChallenges} from '../../../functions/src/auth/challenge';
 import {listDocuments} from '../../../functions/src/core/collection';
 import {getUsers} from '../../../functions/src/core/collections';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../src/entities/time';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 import {setUpTestServer, TEST_START, type TestServer} from '../../support/testServer';
 
 const PHONE = '(617) 555-0123';
@@ -164,6 +165,7 @@ describe('requestCode', () => {
     });
 
     it('does not count a send that fails at the gateway', async () => {
+        silenceErrorLog();
         jest.spyOn(server.smsSender, 'sendSms').mockRejectedValueOnce(new Error('The gateway is down'));
         await expect(sendCode()).rejects.toMatchObject({code: 'code-send-failed'});
 

@@ -1,6 +1,7 @@
 import {listDocuments} from '../../../functions/src/core/collection';
 import {getAttendees, getTickets} from '../../../functions/src/core/collections';
 import {NO_ALLERGIES} from '../../../src/entities/allergies';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 import {createEventsFixture, CUTOFF, END, type EventsFixture} from './eventsFixture';
 
@@ -93,7 +94,7 @@ it('does not refund a ticket that its buyer already refunded twice', async () =>
 });
 
 it('completes a refund that the gateway refused at the next reconciliation', async () => {
-    jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation();
+    silenceErrorLog();
     jest.spyOn(server.paymentGateway, 'refundCharge').mockRejectedValueOnce(new Error('The gateway is unavailable'));
     await cancelDinner(17000);
     expect(server.getGatewayNetCents()).toBe(17000);

@@ -3,6 +3,7 @@ import {createContextAt} from '../../../dev/seed/seedContext';
 import {listDocuments} from '../../../functions/src/core/collection';
 import {getPayments, getUsers} from '../../../functions/src/core/collections';
 import {Transaction} from '../../../functions/src/core/Transaction';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 import {createSubscriptionFixture, listNotificationTitles, type SubscriptionDriver} from './mealPrepFixture';
 
@@ -111,7 +112,7 @@ describe('a crash in the weekly charge', () => {
     ] as const;
 
     // The server logs each injected failure.
-    beforeEach(() => jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation());
+    beforeEach(() => silenceErrorLog());
 
     it('before the commit is made up by the next run', async () => {
         jest.spyOn(Transaction.prototype, 'commit').mockRejectedValueOnce(new Error('Injected failure'));

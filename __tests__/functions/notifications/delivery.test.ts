@@ -7,6 +7,7 @@ import {getDeliveries} from '../../../functions/src/notifications/deliverOnce';
 import type {NotificationTopic} from '../../../src/entities/notification';
 import {HOUR_MS, MINUTE_MS} from '../../../src/entities/time';
 import type {User} from '../../../src/entities/user';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 
 const CONTENT = {title: 'You’re going', body: 'Two seats.', route: 'ticket/t1'} as const;
@@ -97,6 +98,7 @@ it('takes over from a worker that stopped while sending', async () => {
 });
 
 it('stops after 12 failed attempts', async () => {
+    silenceErrorLog();
     const deliver = await notifyMember('bookings');
     const sendEmail = jest.spyOn(server.emailSender, 'sendEmail').mockRejectedValue(new Error('No such mailbox'));
     for (let attempt = 1; attempt <= 12; attempt += 1) {

@@ -6,6 +6,7 @@ import {runTransaction} from '../../../functions/src/core/runTransaction';
 import {addCharge, openPaymentSession} from '../../../functions/src/payments/charges';
 import {addRefund} from '../../../functions/src/payments/refunds';
 import {MINUTE_MS} from '../../../src/entities/time';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 
 const TERMS = {
@@ -95,6 +96,7 @@ it('never refunds more than is left of a charge', async () => {
 
 it('retries a refund that failed at the gateway', async () => {
     await server.pay('dana', await startCharge());
+    silenceErrorLog();
     jest.spyOn(server.paymentGateway, 'refundCharge').mockRejectedValueOnce(new Error('The gateway is down'));
     await refundCharge();
     expect(server.getGatewayNetCents()).toBe(8500);

@@ -1,4 +1,5 @@
 import type {TestServer} from '../../support/testServer';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 
 export type GatewayMethod = 'createCharge' | 'getCharge' | 'chargeSavedCard' | 'refundCharge';
 export type FailureTiming = 'before' | 'after';
@@ -18,5 +19,5 @@ export function injectGatewayFailure({paymentGateway}: TestServer, method: Gatew
 
 /** A gateway call that fails after a commit is logged, which these tests cause on purpose. */
 export function silenceErrorLog() {
-    jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation();
+    silenceErrorLog();
 }

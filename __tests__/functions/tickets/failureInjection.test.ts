@@ -1,5 +1,6 @@
 import {WriteBatch} from 'firebase-admin/firestore';
 import {HOUR_MS} from '../../../src/entities/time';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 import {setUpTestServer, type TestServer} from '../../support/testServer';
 import {createSale, type Sale} from './sale';
 
@@ -11,7 +12,7 @@ let sale: Sale;
 setUpTestServer(async testServer => {
     server = testServer;
     sale = await createSale(server);
-    jest.spyOn(require('firebase-functions/logger'), 'error').mockImplementation();
+    silenceErrorLog();
 });
 afterEach(() => jest.restoreAllMocks());
 
