@@ -25,7 +25,7 @@ export function SwitchRow({title, subtitle, value, onChange, isDisabled}: Toggle
             value={value}
             disabled={isDisabled}
             onValueChange={isOn => void onChange(isOn)}
-            color={colors.primary}
+            color={BRAND_COLORS.white}
             ios_backgroundColor={colors.outlineVariant}
             trackColor={{false: colors.outline, true: colors.primary}}
             thumbColor={BRAND_COLORS.white}
