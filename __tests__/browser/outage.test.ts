@@ -1,3 +1,4 @@
+import type {Route} from 'playwright-core';
 import type {PhonePage} from '../../dev/browser/PhonePage';
 import {getPorts} from '../../dev/environment';
 import {createChef, createEvent, createMember} from '../../dev/seed/builders';
@@ -122,6 +123,26 @@ describe('checkout', () => {
         await phone.waitForText('You’re going!');
         expect(await listDocuments(getPayments(server))).toMatchObject([{amountCents: 17_000, status: 'succeeded'}]);
     });
+});
+
+it('starts no payment for a seat count whose hold fails after Pay was tapped', async () => {
+    await createMember(server, {id: 'dana'});
+    await createEvent(server, await createChef(server));
+    phone = await openPhone('dana');
+    await phone.tap(DINNER_CARD);
+    await phone.tap('Buy seats');
+    await phone.waitForText(/Your seat is held for/);
+    const heldRoutes: Route[] = [];
+    await phone.page.route('**/holdSeats', route => void heldRoutes.push(route));
+    await Promise.all([phone.page.waitForRequest('**/holdSeats'), phone.tap('Increase Seats')]);
+    await phone.tap('Pay $170.00');
+    const paymentRequest = phone.page.waitForRequest('**/startTicketPayment');
+
+    await heldRoutes[0]!.abort('connectionrefused');
+
+    await phone.waitForText(UNREACHABLE_MESSAGE);
+    await phone.tap('Pay $85.00');
+    expect((await paymentRequest).postDataJSON()).toMatchObject({data: {seatCount: 1}});
 });
 
 it('keeps a message while Firestore is unreachable, and sends it once on Retry', async () => {

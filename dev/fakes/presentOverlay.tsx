@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {ThemeProvider} from '../../src/components/ScreenProviders';
 import type {Navigator} from '../../src/platform/Navigator';
 
@@ -17,10 +18,12 @@ export function createOverlayPresenter<Request, Result>(
         const {request, onFinish} = params as OverlayProps<Request, Result>;
         return (
             <ThemeProvider>
-                <Content
-                    request={request}
-                    onFinish={result => void navigator.close(screenId).then(() => onFinish(result))}
-                />
+                <KeyboardProvider preload={false}>
+                    <Content
+                        request={request}
+                        onFinish={result => void navigator.close(screenId).then(() => onFinish(result))}
+                    />
+                </KeyboardProvider>
             </ThemeProvider>
         );
     });

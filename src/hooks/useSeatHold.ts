@@ -16,7 +16,8 @@ export interface SeatHoldState {
     errorMessage: string | null;
     /** Holds `seatCount` seats. A refusal keeps the previous count and sets `errorMessage`. */
     requestSeats(seatCount: number): void;
-    waitForRequests(): Promise<void>;
+    /** Resolves with the seat count that is held once every request has been answered. */
+    waitForRequests(): Promise<number>;
     /** Records that the server has released the hold. */
     clearHold(): void;
     /** While true, leaving the screen does not release the hold, because a payment may still need it. */
@@ -73,7 +74,7 @@ export function useSeatHold(event: DinnerEvent): SeatHoldState {
         isRequesting: requestCount > 0,
         errorMessage: error ? getErrorMessage(error) : null,
         requestSeats,
-        waitForRequests: () => requests.last,
+        waitForRequests: () => requests.last.then(() => requests.heldSeatCount),
         clearHold: () => setHold(null),
         setIsPaying: isPaying => void (requests.isPaying = isPaying),
     };

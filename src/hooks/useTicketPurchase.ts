@@ -55,7 +55,10 @@ export function useTicketPurchase(event: DinnerEvent, seats: SeatHoldState): Tic
     }
 
     const action = useAction(async (_client, form: CheckoutForm) => {
-        await seats.waitForRequests();
+        if ((await seats.waitForRequests()) !== seatCount) {
+            // The change of seats failed, so the screen now shows its error and another total.
+            return;
+        }
         const order = {ticketId, eventId: event.id, seatCount, expectedTotalCents: totalCents};
         const session = await callFunction(client, 'startTicketPayment', {...form, ...order});
         const {paymentId} = session;

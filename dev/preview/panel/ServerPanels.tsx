@@ -42,7 +42,9 @@ export function ClockPanel({
 }): ReactElement {
     async function advanceClock(durationMs: number): Promise<void> {
         await sendDevCommand(functionsUrl, 'advanceClock', {durationMs});
-        await callFunction(phone.client, 'syncClock', {});
+        if (phone.device.getState().isOnline) {
+            await callFunction(phone.client, 'syncClock', {});
+        }
     }
     return (
         <section>
