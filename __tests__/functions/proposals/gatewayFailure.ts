@@ -1,5 +1,4 @@
 import type {TestServer} from '../../support/testServer';
-import {silenceErrorLog} from '../../support/silenceErrorLog';
 
 export type GatewayMethod = 'createCharge' | 'getCharge' | 'chargeSavedCard' | 'refundCharge';
 export type FailureTiming = 'before' | 'after';
@@ -15,9 +14,4 @@ export function injectGatewayFailure({paymentGateway}: TestServer, method: Gatew
         }
         throw new InjectedFailure(`method=${method} failed ${timing} the call`);
     }) as never);
-}
-
-/** A gateway call that fails after a commit is logged, which these tests cause on purpose. */
-export function silenceErrorLog() {
-    silenceErrorLog();
 }

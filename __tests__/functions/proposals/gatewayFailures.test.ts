@@ -7,6 +7,7 @@ import {
     seatGuests,
     startShare,
 } from '../../../dev/seed/bookingBuilders';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 import type {TestServer} from '../../support/testServer';
 import {
     cancelBooking,
@@ -16,7 +17,7 @@ import {
     runJobAtCutoff,
     setUpBookingServer,
 } from './bookingFixture';
-import {injectGatewayFailure, InjectedFailure, silenceErrorLog} from './gatewayFailure';
+import {injectGatewayFailure, InjectedFailure} from './gatewayFailure';
 
 beforeAll(silenceErrorLog);
 

@@ -6,9 +6,10 @@ import {listDocuments} from '../../../functions/src/core/collection';
 import {getPayments} from '../../../functions/src/core/collections';
 import {AppError} from '../../../src/entities/errors';
 import type {PaymentSession} from '../../../src/entities/payment';
+import {silenceErrorLog} from '../../support/silenceErrorLog';
 import {TEST_START, type TestServer} from '../../support/testServer';
 import {confirmBooking, createGuests, moveToCutoff, setUpBookingServer} from './bookingFixture';
-import {injectGatewayFailure, InjectedFailure, silenceErrorLog} from './gatewayFailure';
+import {injectGatewayFailure, InjectedFailure} from './gatewayFailure';
 
 beforeAll(silenceErrorLog);
 
